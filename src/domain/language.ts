@@ -1,0 +1,3 @@
+export type Language = 'ko' | 'en';
+
+export type LocalizedText = Record<Language, string>;
