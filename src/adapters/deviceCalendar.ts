@@ -1,0 +1,5 @@
+import type { DeviceCalendar } from '../services/deviceCalendar';
+
+export function createDeviceCalendar(): DeviceCalendar {
+  return {};
+}

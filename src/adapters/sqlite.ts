@@ -1,0 +1,27 @@
+import { deserializeDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import type { SqliteConnection, SqlValue } from '../database/database';
+import type { Sqlite } from '../services/sqlite';
+
+const DATABASE_FILE_NAME = 'payday-cat.db';
+
+export const sqlite: Sqlite = {
+  openDatabase: async () => createConnection(await openDatabaseAsync(DATABASE_FILE_NAME)),
+  deserializeDatabase: async (bytes) => createConnection(await deserializeDatabaseAsync(bytes)),
+};
+
+function createConnection(nativeDatabase: SQLiteDatabase): SqliteConnection {
+  return {
+    executeStatement(sql, parameters) {
+      const statement = nativeDatabase.prepareSync(sql);
+      try {
+        const rows = statement.executeForRawResultSync<Record<string, SqlValue>>(parameters).getAllSync();
+        return { columnNames: statement.getColumnNamesSync(), rows };
+      } finally {
+        statement.finalizeSync();
+      }
+    },
+    serialize: () => nativeDatabase.serializeSync(),
+    close: () => nativeDatabase.closeSync(),
+  };
+}

@@ -1,0 +1,12 @@
+export * from './attachments';
+export * from './backups';
+export * from './invoices';
+export * from './jellyLedger';
+export { jobs } from './jobs';
+export * from './payments';
+export * from './personalEvents';
+export * from './room';
+export * from './scheduleItems';
+export * from './scheduleTypes';
+export * from './settings';
+export * from './tags';

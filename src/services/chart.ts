@@ -1,0 +1,1 @@
+export type ChartProps = Record<never, never>;
