@@ -1,0 +1,5 @@
+declare module '*.png' {
+  /** Metro's reference to a bundled image. */
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,3 @@
+import type { deviceCalendar as english } from '../en/deviceCalendar';
+
+export const deviceCalendar: typeof english = {};

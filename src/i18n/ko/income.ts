@@ -1,0 +1,3 @@
+import type { income as english } from '../en/income';
+
+export const income: typeof english = {};

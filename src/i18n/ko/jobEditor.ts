@@ -1,0 +1,3 @@
+import type { jobEditor as english } from '../en/jobEditor';
+
+export const jobEditor: typeof english = {};

@@ -1,0 +1,24 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** What a screen reader announces. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: it has a role and a label, and dims while pressed or disabled. */
+export function Touchable({ label, role = 'button', style, ...pressableProps }: TouchableProps) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      {...pressableProps}
+      style={({ pressed }) => [style, pressed && styles.pressed, pressableProps.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,63 @@
+import { BottomSheet, RNHostView } from '@expo/ui';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useColors } from '../theme/useColors';
+import { ToastHost } from '../toast/ToastHost';
+
+interface SheetProps {
+  /** A `SheetPanel`, or a falsy value to close the sheet. */
+  children: ReactNode;
+  onClose: () => void;
+}
+
+/**
+ * The platform's bottom sheet. A screen renders one and swaps its panel, because iOS cannot present a
+ * sheet while another is closing. The sheet is its own window, so it has its own gesture root and toasts.
+ */
+export function Sheet({ children, onClose }: SheetProps) {
+  const colors = useColors();
+  const isScreenFocused = useIsFocused();
+  const isPresented = Boolean(children);
+  const { panel, presentationCount } = useLatestPanel(children);
+
+  useEffect(() => {
+    if (isPresented && !isScreenFocused) onClose();
+  }, [isPresented, isScreenFocused, onClose]);
+
+  return (
+    <BottomSheet
+      isPresented={isPresented}
+      contentPadding={0}
+      containerColor={colors.background}
+      onDismiss={onClose}
+    >
+      <RNHostView matchContents={{ vertical: true }}>
+        <GestureHandlerRootView key={presentationCount} style={styles.root}>
+          {panel}
+          {isPresented && <ToastHost topOffset={8} />}
+        </GestureHandlerRootView>
+      </RNHostView>
+    </BottomSheet>
+  );
+}
+
+/** Keeps the last panel during the closing animation. `presentationCount` resets its state at each opening. */
+function useLatestPanel(children: ReactNode) {
+  const [latest, setLatest] = useState({ children, panel: children, presentationCount: 0 });
+  if (children !== latest.children) {
+    const isOpening = Boolean(children) && !latest.children;
+    setLatest({
+      children,
+      panel: children || latest.panel,
+      presentationCount: latest.presentationCount + Number(isOpening),
+    });
+  }
+  return latest;
+}
+
+const styles = StyleSheet.create({
+  root: { width: '100%' },
+});
