@@ -1,0 +1,39 @@
+import { DateTime } from 'luxon';
+
+import { BrowserChart } from './BrowserChart';
+import { BrowserTimePicker } from './BrowserTimePicker';
+import { createBrowserDeviceCalendar } from './deviceCalendar';
+import { createBrowserDocumentServices } from './documents';
+import { createBrowserFileServices } from './files';
+import { createBrowserSqlite } from './sqlite';
+import { createBrowserSystem } from './system';
+import { createBrowserWidgets } from './widgets';
+import type { Clock } from '../../src/services/clock';
+import type { Services } from '../../src/services/services';
+import { createFakeServices } from '../fakes/createFakeServices';
+import type { PreviewOptions } from '../preview/previewOptions';
+
+export async function createBrowserServices(options: PreviewOptions) {
+  const clock = createRunningClock(options.now);
+  const fileServices = await createBrowserFileServices();
+  return {
+    ...createFakeServices(),
+    ...fileServices,
+    ...createBrowserDocumentServices(fileServices),
+    clipboard: { readText: () => navigator.clipboard.readText().catch(() => '') },
+    clock,
+    deviceCalendar: await createBrowserDeviceCalendar(options, clock),
+    generateId: () => crypto.randomUUID(),
+    sqlite: await createBrowserSqlite(),
+    system: createBrowserSystem(options),
+    widgets: createBrowserWidgets(),
+    Chart: BrowserChart,
+    TimePicker: BrowserTimePicker,
+  } satisfies Services;
+}
+
+/** Starts at `isoDateTime`, or at the real time when it is empty, and then runs at normal speed. */
+function createRunningClock(isoDateTime: string): Clock {
+  const offsetMs = isoDateTime ? DateTime.fromISO(isoDateTime).toMillis() - Date.now() : 0;
+  return { getNow: () => DateTime.now().plus(offsetMs) };
+}

@@ -1,0 +1,6 @@
+import type { DocumentServices } from '../../src/services/documents';
+import type { FileServices } from '../../src/services/files';
+
+export function createBrowserDocumentServices(_fileServices: FileServices): DocumentServices {
+  return {};
+}

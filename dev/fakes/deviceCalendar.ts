@@ -1,0 +1,5 @@
+import type { DeviceCalendar } from '../../src/services/deviceCalendar';
+
+export function createFakeDeviceCalendar(): DeviceCalendar {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function useOrphanFileCleanup(): void {
+  return undefined;
+}

@@ -1,0 +1,30 @@
+import type { PropsWithChildren } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { AppearanceProvider } from './AppearanceProvider';
+import { StoreProvider } from './StoreProvider';
+import { DEFAULT_SETTINGS } from '../../domain/settings';
+import { ServicesContext, type Services } from '../../services/services';
+import { useStoreState } from '../../store/useStore';
+
+export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          {/* The loading and failure screens follow the device, because the settings are not readable yet. */}
+          <AppearanceProvider settings={DEFAULT_SETTINGS}>
+            <StoreProvider>
+              <StoredAppearanceProvider>{children}</StoredAppearanceProvider>
+            </StoreProvider>
+          </AppearanceProvider>
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}
+
+function StoredAppearanceProvider({ children }: PropsWithChildren) {
+  return <AppearanceProvider settings={useStoreState().settings}>{children}</AppearanceProvider>;
+}

@@ -1,0 +1,3 @@
+export function useWidgetSync(): void {
+  return undefined;
+}
