@@ -1,7 +1,8 @@
 import { minBy } from 'es-toolkit';
+import { z } from 'zod';
 
 import { PALETTE_COLORS, type PaletteColor } from './paletteColor';
-import { createRequiredTextSchema } from './validation';
+import { createUniqueNameSchema, type UniqueNameRule } from './uniqueName';
 
 export interface Tag {
   id: string;
@@ -9,7 +10,9 @@ export interface Tag {
   color: PaletteColor;
 }
 
-export const tagNameSchema = createRequiredTextSchema(20);
+export function createTagSchema(nameRule: UniqueNameRule) {
+  return z.object({ name: createUniqueNameSchema(nameRule), color: z.enum(PALETTE_COLORS) });
+}
 
 /** Returns the first palette colour that `entities` use least. */
 export function suggestColor(entities: readonly { color: PaletteColor }[]): PaletteColor {
