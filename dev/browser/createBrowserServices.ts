@@ -11,6 +11,7 @@ import { createBrowserWidgets } from './widgets';
 import type { Clock } from '../../src/services/clock';
 import type { Services } from '../../src/services/services';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { createFakeNotifications } from '../fakes/notifications';
 import type { PreviewOptions } from '../preview/previewOptions';
 
 export async function createBrowserServices(options: PreviewOptions) {
@@ -24,6 +25,7 @@ export async function createBrowserServices(options: PreviewOptions) {
     clock,
     deviceCalendar: await createBrowserDeviceCalendar(options, clock),
     generateId: () => crypto.randomUUID(),
+    notifications: createFakeNotifications(options.notificationPermission),
     sqlite: await createBrowserSqlite(),
     system: createBrowserSystem(options),
     widgets: createBrowserWidgets(),

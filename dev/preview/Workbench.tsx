@@ -8,6 +8,7 @@ const SELECT_CONTROLS = [
   { name: 'theme', label: 'Device theme', values: ['light', 'dark'] },
   { name: 'textSize', label: 'Text size', values: ['default', 'large'] },
   { name: 'calendarPermission', label: 'Calendar permission', values: ['undetermined', 'granted', 'denied'] },
+  { name: 'notificationPermission', label: 'Notification permission', values: ['granted', 'denied'] },
   { name: 'storage', label: 'Storage', values: ['working', 'full', 'unreadable'] },
 ] as const;
 

@@ -12,6 +12,7 @@ const previewOptionsSchema = z.object({
     .catch(() => (matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light')),
   textSize: z.enum(['default', 'large']).catch('default'),
   calendarPermission: z.enum(['undetermined', 'granted', 'denied']).catch('undetermined'),
+  notificationPermission: z.enum(['granted', 'denied']).catch('granted'),
   /** `full` fails every commit, and `unreadable` fails every statement. */
   storage: z.enum(['working', 'full', 'unreadable']).catch('working'),
   /** Replaces the stored data once. */

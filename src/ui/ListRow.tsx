@@ -8,6 +8,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
   title: string;
+  /** Replaces `title` for screen readers. */
+  accessibilityLabel?: string;
   titleColor?: TextColor;
   subtitle?: string;
   /** The current value, shown before `trailing`. */
@@ -21,6 +23,7 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
 
 export function ListRow({
   title,
+  accessibilityLabel = title,
   titleColor,
   subtitle,
   value,
@@ -32,7 +35,7 @@ export function ListRow({
 }: ListRowProps) {
   return (
     <Touchable
-      label={value ? `${title}, ${value}` : title}
+      label={value ? `${accessibilityLabel}, ${value}` : accessibilityLabel}
       accessibilityHint={subtitle}
       disabled={isDisabled}
       style={styles.row}

@@ -10,6 +10,8 @@ import { ListRow } from '../ListRow';
 
 interface TimeFieldProps {
   label: string;
+  /** Replaces `label` for screen readers, where several fields show the same text. */
+  accessibilityLabel?: string;
   time: ClockTime | null;
   /** Set when the picker opens while `time` is `null`. */
   defaultTime?: ClockTime;
@@ -19,7 +21,14 @@ interface TimeFieldProps {
 }
 
 /** A row that opens the platform's time picker. */
-export function TimeField({ label, time, defaultTime = '10:00', onChange, onClear }: TimeFieldProps) {
+export function TimeField({
+  label,
+  accessibilityLabel = label,
+  time,
+  defaultTime = '10:00',
+  onChange,
+  onClear,
+}: TimeFieldProps) {
   const { TimePicker } = useServices();
   const { t, language, formatTime } = useLocalization();
   const [isOpen, setIsOpen] = useState(false);
@@ -36,6 +45,7 @@ export function TimeField({ label, time, defaultTime = '10:00', onChange, onClea
         <View style={styles.button}>
           <ListRow
             title={label}
+            accessibilityLabel={accessibilityLabel}
             value={time ? formatTime(time) : t('common.notSet')}
             aria-expanded={isPickerVisible}
             trailing={null}
@@ -44,7 +54,7 @@ export function TimeField({ label, time, defaultTime = '10:00', onChange, onClea
         </View>
         {onClear && time !== null && (
           <IconButton
-            label={t('common.clearField', { label })}
+            label={t('common.clearField', { label: accessibilityLabel })}
             icon={X}
             size={18}
             color="secondary"
@@ -54,7 +64,7 @@ export function TimeField({ label, time, defaultTime = '10:00', onChange, onClea
       </View>
       {isPickerVisible && (
         <TimePicker
-          label={label}
+          label={accessibilityLabel}
           time={time}
           language={language}
           onChange={onChange}
