@@ -58,7 +58,7 @@ export function recalculatePayment(payment: Payment, taxInput: TaxInput): Paymen
 }
 
 export function getPaymentBalance(payment: Payment, jobStatus: WorkStatus): PaymentBalance {
-  const paidAmount = sumBy(payment.receipts, (receipt) => Math.max(0, receipt.amount));
+  const paidAmount = sumPositiveReceipts(payment.receipts);
   const isClosed = payment.isWrittenOff || jobStatus === 'cancelled';
   return {
     paidAmount,
@@ -76,4 +76,13 @@ export function getPaymentState(balance: PaymentBalance, currentDate: IsoDate): 
 
 export function sumOutstandingAmounts(balances: readonly PaymentBalance[]): number {
   return sumBy(balances, (balance) => balance.outstandingAmount);
+}
+
+export function sumPositiveReceipts(receipts: readonly Receipt[]): number {
+  return sumBy(receipts, (receipt) => Math.max(0, receipt.amount));
+}
+
+/** Returns the positive receipts less the refunds. */
+export function sumReceipts(receipts: readonly Receipt[]): number {
+  return sumBy(receipts, (receipt) => receipt.amount);
 }

@@ -1,0 +1,51 @@
+import { MissingPaymentPanel } from './MissingPaymentPanel';
+import { PaymentEditor } from './PaymentEditor';
+import type { PaymentEntry } from '../../domain/entries';
+import { getJobClient, getJobColor, type Job } from '../../domain/job';
+import { getPaymentBalance } from '../../domain/payment';
+import { applyPaymentChange, type PaymentChange } from '../../domain/receipts';
+import { useLocalization } from '../../i18n/useLocalization';
+import { useServices } from '../../services/services';
+import { useStoreState } from '../../store/useStore';
+
+interface DraftPaymentPanelProps {
+  job: Job;
+  paymentId: string;
+  onChange: (job: Job) => void;
+  /** Called after `onChange`. */
+  onClose: () => void;
+}
+
+/** `PaymentPanel` for a job that is being edited. It stores nothing. */
+export function DraftPaymentPanel({ job, paymentId, onChange, onClose }: DraftPaymentPanelProps) {
+  const { t } = useLocalization();
+  const { haptics } = useServices();
+  const tag = useStoreState().tags.find(({ id }) => id === job.tagId);
+  const payment = job.payments.find(({ id }) => id === paymentId);
+  if (!payment) return <MissingPaymentPanel onClose={onClose} />;
+
+  const entry: PaymentEntry = {
+    ...payment,
+    ...getPaymentBalance(payment, job.status),
+    job: {
+      ...job,
+      title: job.title.trim() || t('common.scheduleTypes.payment'),
+      color: getJobColor(job, tag),
+      client: getJobClient(job, tag),
+    },
+  };
+
+  function applyChange(change: PaymentChange) {
+    onChange(applyPaymentChange(job, paymentId, change));
+    onClose();
+  }
+
+  function markReceived(change: PaymentChange) {
+    haptics.playSuccess();
+    applyChange(change);
+  }
+
+  return (
+    <PaymentEditor key={paymentId} payment={entry} onMarkReceived={markReceived} onChange={applyChange} />
+  );
+}
