@@ -35,6 +35,38 @@ CREATE TABLE `attachment` (
 );
 --> statement-breakpoint
 CREATE INDEX `attachment_job` ON `attachment` (`job_id`);--> statement-breakpoint
+CREATE INDEX `attachment_uri` ON `attachment` (`uri`);--> statement-breakpoint
+CREATE TABLE `last_backup` (
+	`created_at` integer PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `undo_snapshot` (
+	`file_name` text PRIMARY KEY NOT NULL,
+	`import_date` text NOT NULL,
+	`job_count` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `undo_snapshot_file` (
+	`file_name` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `invoice_sender` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`bank_name` text NOT NULL,
+	`account_number` text NOT NULL,
+	`account_holder` text NOT NULL,
+	`contact` text NOT NULL,
+	`business_number` text NOT NULL,
+	CONSTRAINT "invoice_sender_single_row" CHECK("invoice_sender"."id" = 1)
+);
+--> statement-breakpoint
+CREATE TABLE `invoice` (
+	`number` text PRIMARY KEY NOT NULL,
+	`issue_date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `invoice_issue_date` ON `invoice` (`issue_date`);--> statement-breakpoint
 CREATE TABLE `jelly_ledger` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`korea_date` text NOT NULL,
@@ -88,6 +120,33 @@ CREATE TABLE `receipt` (
 --> statement-breakpoint
 CREATE INDEX `receipt_payment` ON `receipt` (`payment_id`);--> statement-breakpoint
 CREATE INDEX `receipt_date` ON `receipt` (`date`);--> statement-breakpoint
+CREATE TABLE `done_event` (
+	`event_key` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `owned_prop` (
+	`prop_id` text PRIMARY KEY NOT NULL,
+	`x` integer,
+	`y` integer,
+	`rotation` integer,
+	CONSTRAINT "owned_prop_placement_complete" CHECK(("owned_prop"."x" is null) = ("owned_prop"."y" is null) and ("owned_prop"."x" is null) = ("owned_prop"."rotation" is null)),
+	CONSTRAINT "owned_prop_rotation_valid" CHECK("owned_prop"."rotation" between 0 and 3)
+);
+--> statement-breakpoint
+CREATE TABLE `room_preference` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`cat_name` text,
+	`wallpaper_id` text,
+	CONSTRAINT "room_preference_single_row" CHECK("room_preference"."id" = 1)
+);
+--> statement-breakpoint
+CREATE TABLE `wallpaper_drawing` (
+	`id` text PRIMARY KEY NOT NULL,
+	`pixels` text NOT NULL,
+	`created_at` integer NOT NULL,
+	CONSTRAINT "wallpaper_drawing_pixels_valid" CHECK(length("wallpaper_drawing"."pixels") = 256 and "wallpaper_drawing"."pixels" not glob '*[^0-9a-f]*')
+);
+--> statement-breakpoint
 CREATE TABLE `schedule_item` (
 	`id` text PRIMARY KEY NOT NULL,
 	`job_id` text NOT NULL,

@@ -17,6 +17,7 @@ export const attachments = sqliteTable(
   },
   (table) => [
     index('attachment_job').on(table.jobId),
+    index('attachment_uri').on(table.uri),
     check('attachment_kind_valid', isOneOf(table.kind, ATTACHMENT_KINDS)),
   ],
 );
