@@ -77,8 +77,9 @@ export function createFakeFileStorage({
     },
     copyFile: async (sourceUri, destinationUri) => setContent(destinationUri, getContent(sourceUri)),
     moveFile(sourceUri, destinationUri) {
-      if (files.has(getPath(destinationUri)))
+      if (files.has(getPath(destinationUri))) {
         throw new Error(`A file exists at destinationUri ${destinationUri}`);
+      }
       setContent(destinationUri, getContent(sourceUri));
       deleteFile(sourceUri);
     },

@@ -37,6 +37,8 @@ export async function migrateDatabase(
   }
 
   database.run(sql`pragma foreign_keys = on`);
+  // Without it, deleted text stays in free pages, which `serialize` copies into every backup.
+  database.run(sql`pragma secure_delete = on`);
   insertPresetRows(database);
   return database;
 }
@@ -50,9 +52,9 @@ function getStoredVersion(database: Database): number {
   ).version;
 }
 
-function assertForeignKeysValid(database: Database): void {
+export function assertForeignKeysValid(database: Database): void {
   const violations = database.all(sql`pragma foreign_key_check`);
   if (violations.length > 0) {
-    throw new Error(`foreign_key_check found ${violations.length} violations after migration`);
+    throw new Error(`foreign_key_check found ${violations.length} violations`);
   }
 }

@@ -42,6 +42,7 @@ CREATE TABLE `last_backup` (
 --> statement-breakpoint
 CREATE TABLE `undo_snapshot` (
 	`file_name` text PRIMARY KEY NOT NULL,
+	`sha256` text NOT NULL,
 	`import_date` text NOT NULL,
 	`job_count` integer NOT NULL
 );

@@ -13,6 +13,15 @@ export function listAttachmentFileNames(database: Database): string[] {
     .map((row) => row.fileName);
 }
 
+export function listLinkUrls(database: Database): string[] {
+  const rows = database
+    .select({ url: attachments.uri })
+    .from(attachments)
+    .where(eq(attachments.kind, 'link'))
+    .all();
+  return rows.map((row) => row.url);
+}
+
 /** Lists the stored files that an attachment or the undo snapshot refers to. */
 export function listReferencedFileNames(database: Database): string[] {
   const undoRows = database.select().from(undoSnapshotFiles).all();

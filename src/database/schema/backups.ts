@@ -8,6 +8,7 @@ export const lastBackup = sqliteTable('last_backup', {
 /** At most one row: the database that the latest import replaced, as a file in the `undo` directory. */
 export const undoSnapshot = sqliteTable('undo_snapshot', {
   fileName: text('file_name').primaryKey(),
+  sha256: text('sha256').notNull(),
   importDate: text('import_date').notNull(),
   jobCount: integer('job_count').notNull(),
 });

@@ -30,21 +30,22 @@ export function AttachmentSection({ attachments, onChange }: AttachmentSectionPr
   const { fileStorage, clock, generateId } = useServices();
   const { t } = useLocalization();
   const { isAttaching, errorMessage, pickAttachments } = useAttachmentPicker(attachments, onChange);
-  const [isLinkFormOpen, setIsLinkFormOpen] = useState(false);
+  const [editedLinkId, setEditedLinkId] = useState<string | null>(null);
   const [openPhotoIndex, setOpenPhotoIndex] = useState<number | null>(null);
 
   const availableAttachments = useMemo(
     () => new Set(attachments.filter((attachment) => isAttachmentAvailable(fileStorage, attachment))),
     [attachments, fileStorage],
   );
+  const listedAttachments = attachments.filter(({ id }) => id !== editedLinkId);
   const [photos, rowAttachments] = partition(
-    attachments,
+    listedAttachments,
     (attachment) => attachment.kind === 'photo' && availableAttachments.has(attachment),
   );
 
-  function addLink(url: string): void {
-    onChange([...attachments, createLinkAttachment(generateId(), url, clock.getNow().toMillis())]);
-    setIsLinkFormOpen(false);
+  function setLinkUrl(id: string, url: string | null): void {
+    const links = url === null ? [] : [createLinkAttachment(id, url, clock.getNow().toMillis())];
+    onChange([...listedAttachments, ...links]);
   }
 
   function removeAttachment({ id }: Attachment): void {
@@ -68,8 +69,8 @@ export function AttachmentSection({ attachments, onChange }: AttachmentSectionPr
             onRemove={() => removeAttachment(attachment)}
           />
         ))}
-        {isLinkFormOpen ? (
-          <LinkForm onSubmit={addLink} onCancel={() => setIsLinkFormOpen(false)} />
+        {editedLinkId !== null ? (
+          <LinkForm onChange={(url) => setLinkUrl(editedLinkId, url)} onClose={() => setEditedLinkId(null)} />
         ) : (
           <View style={styles.footer}>
             {attachments.length === 0 && (
@@ -79,7 +80,7 @@ export function AttachmentSection({ attachments, onChange }: AttachmentSectionPr
             )}
             <AddAttachmentButtons
               isAttaching={isAttaching}
-              onAdd={(kind) => (kind === 'link' ? setIsLinkFormOpen(true) : pickAttachments(kind))}
+              onAdd={(kind) => (kind === 'link' ? setEditedLinkId(generateId()) : pickAttachments(kind))}
             />
             <FieldError message={errorMessage} />
           </View>

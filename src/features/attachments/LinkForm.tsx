@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -11,17 +12,33 @@ import { FormTextField } from '../../ui/form/FormTextField';
 const linkFormSchema = z.object({ url: linkUrlSchema });
 
 interface LinkFormProps {
-  onSubmit: (url: string) => void;
-  onCancel: () => void;
+  /** Called on each edit, so that saving the job keeps a pasted link. `url` is `null` while the text is invalid. */
+  onChange: (url: string | null) => void;
+  onClose: () => void;
 }
 
-export function LinkForm({ onSubmit, onCancel }: LinkFormProps) {
+export function LinkForm({ onChange, onClose }: LinkFormProps) {
   const { t } = useLocalization();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, subscribe } = useForm({
     defaultValues: { url: '' },
     resolver: zodResolver(linkFormSchema, { error: () => t('attachments.errors.invalidLink') }),
   });
-  const submitForm = handleSubmit(({ url }) => onSubmit(url));
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onChange(linkUrlSchema.safeParse(values.url).data ?? null),
+      }),
+    [subscribe, onChange],
+  );
+
+  const submitForm = handleSubmit(() => onClose());
+
+  function cancelLink(): void {
+    onChange(null);
+    onClose();
+  }
 
   return (
     <View style={styles.form}>
@@ -43,7 +60,7 @@ export function LinkForm({ onSubmit, onCancel }: LinkFormProps) {
           variant="secondary"
           size="small"
           style={styles.action}
-          onPress={onCancel}
+          onPress={cancelLink}
         />
         <Button label={t('attachments.add.link')} size="small" style={styles.action} onPress={submitForm} />
       </View>

@@ -1,6 +1,7 @@
 import { difference, memoize } from 'es-toolkit';
 
 import { isFileReferenced, listReferencedFileNames } from '../../database/queries/attachments';
+import { findUndoSnapshot } from '../../database/queries/backups';
 import type { FileStorage } from '../../services/files';
 import type { Store } from '../../store/createStore';
 
@@ -26,7 +27,7 @@ export function registerDraftFiles(
   };
 }
 
-/** Deletes every attachment file that no row and no open draft refers to. */
+/** Deletes every attachment file and undo snapshot that no row and no open draft refers to. */
 export function removeOrphanFiles(store: Store, fileStorage: FileStorage): void {
   const referencedFileNames = store.runQuery(listReferencedFileNames);
   deleteFilesOutsideDrafts(
@@ -34,6 +35,11 @@ export function removeOrphanFiles(store: Store, fileStorage: FileStorage): void 
     fileStorage,
     difference(fileStorage.listFileNames('attachments'), referencedFileNames),
   );
+
+  const snapshotFileName = store.runQuery(findUndoSnapshot)?.fileName;
+  for (const fileName of fileStorage.listFileNames('undo')) {
+    if (fileName !== snapshotFileName) fileStorage.deleteFile(fileStorage.getFileUri('undo', fileName));
+  }
 }
 
 function deleteFilesOutsideDrafts(store: Store, fileStorage: FileStorage, fileNames: string[]): void {

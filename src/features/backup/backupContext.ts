@@ -1,0 +1,6 @@
+import type { Services } from '../../services/services';
+import type { Store } from '../../store/createStore';
+
+export interface BackupContext extends Pick<Services, 'fileStorage' | 'sqlite' | 'clock' | 'generateId'> {
+  store: Store;
+}
