@@ -1,3 +1,5 @@
+import type { IsoDate } from './dates';
+
 export const JELLY_REASONS = ['dailyOpen', 'itemDone', 'paymentConfirmed', 'ghost', 'purchase'] as const;
 export type JellyReason = (typeof JELLY_REASONS)[number];
 
@@ -17,6 +19,16 @@ export interface JellyStatus {
   balance: number;
   /** Earned on the current Korea date towards `DAILY_JELLY_CAP`. */
   earnedToday: number;
+}
+
+export interface JellyEntry {
+  id: number;
+  koreaDate: IsoDate;
+  reason: JellyReason;
+  /** The id of the item, payment or prop, or the ghost's appearance number. */
+  referenceId: string;
+  /** Negative for a purchase. */
+  amount: number;
 }
 
 /** Returns the reward for `reason`, cut to what is left of the daily cap. */

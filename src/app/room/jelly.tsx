@@ -1,0 +1,1 @@
+export { JellyScreen as default } from '../../features/room/jelly/JellyScreen';

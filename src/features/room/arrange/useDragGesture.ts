@@ -1,0 +1,33 @@
+import { usePanGesture, type PanGestureConfig, type PanGestureEvent } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { DragController } from './useDragController';
+import type { Point } from '../../../domain/room/roomGeometry';
+
+/** Tracks the finger on the UI thread. `onStart` gets the window point that the finger first touched. */
+export function useDragGesture(
+  { pointer, finishDrag }: DragController,
+  onStart: (windowPoint: Point) => void,
+  config: PanGestureConfig,
+) {
+  function trackPointer(event: PanGestureEvent): void {
+    'worklet';
+    pointer.set({ x: event.absoluteX, y: event.absoluteY });
+  }
+
+  return usePanGesture({
+    ...config,
+    maxPointers: 1,
+    onBegin: trackPointer,
+    onActivate: (event) => {
+      'worklet';
+      scheduleOnRN(onStart, pointer.get());
+      trackPointer(event);
+    },
+    onUpdate: trackPointer,
+    onDeactivate: (event) => {
+      'worklet';
+      scheduleOnRN(finishDrag, event.canceled ? null : pointer.get());
+    },
+  });
+}

@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+
+import { describeOffer } from './describeOffer';
+import { PriceTag } from './PriceTag';
+import { useOffer } from './useOffer';
+import type { RoomProp } from '../../../domain/room/propCatalog';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { useStoreState } from '../../../store/useStore';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { IconButton } from '../../../ui/IconButton';
+import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '../../../ui/theme/tokens';
+import { PanelFooter } from '../PanelFooter';
+import { getPropSprite } from '../sprites/sprites';
+import { SpriteThumbnail } from '../SpriteThumbnail';
+
+interface OfferDetailsProps {
+  prop: RoomProp;
+  onPurchase: () => void;
+  onArrange: () => void;
+  onClose: () => void;
+}
+
+/** The confirmation step of a purchase, shown while the room previews `prop`. */
+export function OfferDetails({ prop, onPurchase, onArrange, onClose }: OfferDetailsProps) {
+  const localization = useLocalization();
+  const offer = useOffer(prop);
+  const { note, actionLabel } = describeOffer(localization, offer, prop.price, useStoreState().koreaDate);
+
+  function handleAction(): void {
+    if (offer.kind === 'available') onPurchase();
+    else if (offer.kind === 'owned') onArrange();
+    else router.navigate('/room/jelly');
+  }
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Card style={styles.card}>
+        <SpriteThumbnail sprite={getPropSprite(prop.id, 0)} width={92} height={92} maxScale={3} />
+        <View style={styles.texts}>
+          <Text
+            role="heading"
+            variant="subheading"
+            weight="bold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.name}
+          >
+            {prop.name[localization.language]}
+          </Text>
+          <PriceTag price={prop.price} isOwned={offer.kind === 'owned'} />
+          <Text
+            variant="caption"
+            color={offer.kind === 'unaffordable' ? 'overdue' : 'secondary'}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {note}
+          </Text>
+        </View>
+        <View style={styles.closeButton}>
+          <IconButton
+            label={localization.t('room.shop.backToShop')}
+            icon={X}
+            size={20}
+            color="secondary"
+            onPress={onClose}
+          />
+        </View>
+      </Card>
+      <PanelFooter>
+        <Button
+          label={actionLabel}
+          variant={offer.kind === 'available' ? 'primary' : 'secondary'}
+          isDisabled={offer.kind === 'notOnSale'}
+          onPress={handleAction}
+        />
+      </PanelFooter>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 16, marginTop: 4, paddingVertical: 0 },
+  texts: { flex: 1, gap: 2 },
+  name: { marginRight: 20 },
+  closeButton: { position: 'absolute', top: 0, right: 0 },
+});

@@ -1,0 +1,53 @@
+import { clamp } from 'es-toolkit';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { fitRoomScale } from './scene/fitRoomScale';
+import { ROOM_HEIGHT, ROOM_WIDTH, type Point } from '../../domain/room/roomGeometry';
+
+export const ROOM_HEADER_HEIGHT = 74;
+const MIN_PANEL_HEIGHT = 244;
+const MIN_ROOM_MARGIN = 6;
+const MAX_ROOM_MARGIN = 22;
+
+/** In points from the top left of the window, which is where gestures report `absoluteX` and `absoluteY` from. */
+export interface RoomViewport {
+  /** Points per art pixel. */
+  scale: number;
+  roomLeft: number;
+  roomTop: number;
+  /** The space above and below the room. */
+  roomMargin: number;
+  panelTop: number;
+  /** Without the bottom safe area. */
+  panelHeight: number;
+}
+
+/** Divides the window between the room and the panel, with no measuring, so that the first frame is final. */
+export function useRoomViewport(): RoomViewport {
+  const { width, height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const headerBottom = insets.top + ROOM_HEADER_HEIGHT;
+  const maxHeight = height - headerBottom - insets.bottom - MIN_PANEL_HEIGHT;
+  const scale = fitRoomScale(
+    Math.min((width - 2 * MIN_ROOM_MARGIN) / ROOM_WIDTH, (maxHeight - 2 * MIN_ROOM_MARGIN) / ROOM_HEIGHT),
+  );
+  const roomMargin = clamp((maxHeight - ROOM_HEIGHT * scale) / 6, MIN_ROOM_MARGIN, MAX_ROOM_MARGIN);
+  const panelTop = headerBottom + ROOM_HEIGHT * scale + 2 * roomMargin;
+  return {
+    scale,
+    roomLeft: (width - ROOM_WIDTH * scale) / 2,
+    roomTop: headerBottom + roomMargin,
+    roomMargin,
+    panelTop,
+    panelHeight: height - panelTop - insets.bottom,
+  };
+}
+
+/** Converts `windowPoint` to art pixels on the room's canvas. */
+export function convertToRoomPoint(viewport: RoomViewport, windowPoint: Point): Point {
+  'worklet';
+  return {
+    x: (windowPoint.x - viewport.roomLeft) / viewport.scale,
+    y: (windowPoint.y - viewport.roomTop) / viewport.scale,
+  };
+}
