@@ -11,7 +11,8 @@ const LAYER_IMPORTS = {
   ui: ['domain', 'i18n', 'services'],
   store: ['domain', 'database', 'i18n', 'services', 'ui'],
   features: ['domain', 'database', 'i18n', 'services', 'ui', 'store'],
-  adapters: ['domain', 'database', 'services'],
+  widgetLayouts: ['domain', 'i18n', 'services', 'ui'],
+  adapters: ['domain', 'database', 'services', 'widgetLayouts'],
   app: ['features'],
 };
 

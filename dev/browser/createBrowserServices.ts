@@ -1,16 +1,16 @@
 import { DateTime } from 'luxon';
 
 import { BrowserChart } from './BrowserChart';
+import { BrowserDocumentPreview } from './BrowserDocumentPreview';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { createBrowserDeviceCalendar } from './deviceCalendar';
-import { createBrowserDocumentServices } from './documents';
 import { createBrowserFileServices } from './files';
 import { createBrowserSqlite } from './sqlite';
 import { createBrowserSystem } from './system';
-import { createBrowserWidgets } from './widgets';
 import type { Clock } from '../../src/services/clock';
 import type { Services } from '../../src/services/services';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { createFakeDocumentServices } from '../fakes/documents';
 import { createFakeNotifications } from '../fakes/notifications';
 import type { PreviewOptions } from '../preview/previewOptions';
 
@@ -20,7 +20,7 @@ export async function createBrowserServices(options: PreviewOptions) {
   return {
     ...createFakeServices(),
     ...fileServices,
-    ...createBrowserDocumentServices(fileServices),
+    ...createFakeDocumentServices(fileServices),
     clipboard: { readText: () => navigator.clipboard.readText().catch(() => '') },
     clock,
     deviceCalendar: await createBrowserDeviceCalendar(options, clock),
@@ -28,8 +28,8 @@ export async function createBrowserServices(options: PreviewOptions) {
     notifications: createFakeNotifications(options.notificationPermission),
     sqlite: await createBrowserSqlite(),
     system: createBrowserSystem(options),
-    widgets: createBrowserWidgets(),
     Chart: BrowserChart,
+    DocumentPreview: BrowserDocumentPreview,
     TimePicker: BrowserTimePicker,
   } satisfies Services;
 }

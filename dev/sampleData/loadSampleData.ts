@@ -6,7 +6,9 @@ import { listMonthlyJobs } from './monthlyJobs';
 import { listProjectJobs } from './projectJobs';
 import { createSampleContext } from './sampleContext';
 import { insertSampleRoom } from './sampleRoom';
+import { SAMPLE_SENDERS } from './sampleSender';
 import { listSampleTags } from './sampleTags';
+import { saveInvoiceSender } from '../../src/database/commands/invoices';
 import { grantDailyOpenJelly } from '../../src/database/commands/jelly';
 import { saveJob } from '../../src/database/commands/jobs';
 import { updateSettings } from '../../src/database/commands/settings';
@@ -39,6 +41,7 @@ export async function loadSampleData(
     definitions.forEach((definition, index) =>
       insertSampleJob(context, { id: `sample-${index + 1}`, ...definition }),
     );
+    saveInvoiceSender(context, SAMPLE_SENDERS[sampleContext.language]);
     insertSampleRoom(context);
     grantDailyOpenJelly(context);
   }, undefined);

@@ -24,7 +24,7 @@ export class App {
       .getByRole('heading')
       .or(this.page.getByRole('button'))
       .first()
-      .waitFor({ timeout: 60_000 });
+      .waitFor();
   }
 
   async tap(locator: Locator) {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { validateAmount, type AmountError } from './amount';
 
-export type ValidationCode = AmountError | 'required' | 'tooLong';
+export type ValidationCode = AmountError | 'required' | 'tooLong' | 'businessNumberInvalid';
 
 /** Encodes an error as a zod message, which `formatValidationError` translates. */
 function createMessage(code: ValidationCode, limit?: number): string {

@@ -67,6 +67,7 @@ export const common = {
   validation: {
     required: 'This can’t be empty.',
     tooLong: 'Use {{limit}} characters or fewer.',
+    businessNumberInvalid: 'This isn’t a valid number. Check all ten digits.',
     amountRequired: 'Enter an amount.',
     amountNegative: 'The amount can’t be negative.',
     amountFractional: 'Enter whole won, without decimals.',

@@ -63,6 +63,7 @@ export const common: typeof english = {
   validation: {
     required: '내용을 입력해 주세요.',
     tooLong: '{{limit}}자까지 쓸 수 있어요.',
+    businessNumberInvalid: '올바른 번호가 아니에요. 열 자리를 다시 확인해 주세요.',
     amountRequired: '금액을 입력해 주세요.',
     amountNegative: '마이너스 금액은 입력할 수 없어요.',
     amountFractional: '소수점 없이 원 단위로 입력해 주세요.',

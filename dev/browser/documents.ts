@@ -1,6 +1,0 @@
-import type { DocumentServices } from '../../src/services/documents';
-import type { FileServices } from '../../src/services/files';
-
-export function createBrowserDocumentServices(_fileServices: FileServices): DocumentServices {
-  return {};
-}
