@@ -23,13 +23,21 @@ const FAKE_DEVICE_TESTS = '<rootDir>/{src/database,src/store,src/features,src/ui
 
 function createPlatformProject(platform, testMatch) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = preset.transform['\\.[jt]sx?$'];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch,
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      '\\.mjs$': [babelJest, babelOptions],
+      // Metro implements `import()`; Jest needs it compiled to `require`.
+      'src/adapters/.+\\.tsx?$': [
+        babelJest,
+        { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),

@@ -24,7 +24,7 @@ const PAYMENT_DELAY_DAYS: Record<string, number> = { studio: 3, academy: -2, caf
 
 /** Stores a year of a photographer who also teaches and designs, ending at the clock's date. */
 export async function loadSampleData(
-  services: Services,
+  services: Pick<Services, 'clock' | 'generateId' | 'sqlite' | 'system'>,
   dataSet: 'sample' | 'crowded' = 'sample',
 ): Promise<void> {
   const store = await createStore(services);

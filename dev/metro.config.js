@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Metro watches the workspaces only, and the app's source is in the root package.
+config.watchFolders.push(path.resolve(__dirname, '../src'), path.resolve(__dirname, '../assets'));
+
+module.exports = config;
