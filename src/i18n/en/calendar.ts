@@ -1,1 +1,27 @@
-export const calendar = {};
+export const calendar = {
+  emptyPrompt: 'No jobs yet – add your first job',
+  goToToday: 'Go to today',
+  paymentCount_one: '{{count}} payment',
+  paymentCount_other: '{{count}} payments',
+  refunded: 'Refunded',
+  day: {
+    empty: 'Nothing planned for this day',
+    exactPayments: 'Payments on this day',
+    fuzzyPayments: 'Due around this day',
+    untilTime: 'until {{time}}',
+    dayOfSpan: 'Day {{dayNumber}} of {{dayCount}}',
+    markDone: 'Done: {{title}}',
+    markReceived: 'Received: {{title}}',
+    addItem: 'Add schedule item',
+    scheduleItem: 'Schedule item',
+    addEvent: 'Add personal event',
+    connectCalendars: 'Show your phone’s calendar here too',
+  },
+  jobChooser: {
+    title: 'Which job is it for?',
+    search: 'Search jobs',
+    newJob: 'New job',
+    noResults: 'No job matches that search',
+    olderJobsHint: 'Search to find an older job.',
+  },
+};

@@ -1,1 +1,56 @@
-export const deviceCalendar = {};
+export const deviceCalendar = {
+  personalEvent: 'Personal event',
+  untitled: 'No title',
+  allDay: 'All day',
+  access: {
+    undetermined: {
+      title: 'See your own plans beside your work',
+      message:
+        'Payday Cat shows the events in your phone’s calendars and saves your personal events there. Your jobs and amounts are never added to them.',
+      action: 'Continue',
+    },
+    denied: {
+      title: 'Calendar access is off',
+      message: 'Allow full calendar access in your phone’s settings to see and add personal events.',
+      action: 'Open settings',
+    },
+    failed: {
+      title: 'Couldn’t read your calendars',
+      message: 'Nothing in them has changed.',
+      action: 'Try again',
+    },
+  },
+  editor: {
+    newTitle: 'New personal event',
+    title: 'Title',
+    titlePlaceholder: 'Dentist, dinner, a day off…',
+    startDate: 'Start date',
+    startTime: 'Start time',
+    endDate: 'End date',
+    endTime: 'End time',
+    endBeforeStart: 'The end can’t be before the start.',
+    changeCalendar: 'Change',
+    recurring: 'This event repeats. Changes apply to this date only.',
+    readOnly: 'This calendar is read-only, so the event can’t be changed here.',
+    saved: 'Saved to your calendar',
+    saveFailed: 'Couldn’t save to your calendar. Check calendar access and try again.',
+    delete: 'Delete event',
+    deleteTitle: 'Delete this event?',
+    deleteMessage: 'It is also removed from your phone’s calendar.',
+    deleteInstanceMessage: 'Only this date is removed. The rest of the series stays.',
+    deleted: 'Event deleted',
+    deleteFailed: 'Couldn’t delete the event. Check calendar access and try again.',
+    missing: 'This event was moved or deleted',
+  },
+  noWritableCalendar: {
+    title: 'No calendar accepts new events',
+    message: 'Add an account such as iCloud or Google in your phone’s calendar app.',
+  },
+  settings: {
+    title: 'Phone calendars',
+    visibleSection: 'Show in Payday Cat',
+    writeSection: 'Save personal events to',
+    noCalendars: 'This phone has no calendars',
+    writeCalendarRemoved: 'The calendar you chose is no longer available, so new events go to “{{title}}”.',
+  },
+};

@@ -1,0 +1,42 @@
+import { useLocalization } from '../../i18n/useLocalization';
+import { FLOATING_BUTTON_INSET } from '../../ui/FloatingAddButton';
+import { Text } from '../../ui/Text';
+import { createThemedStyles } from '../../ui/theme/createThemedStyles';
+import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SHADOWS } from '../../ui/theme/tokens';
+import { Touchable } from '../../ui/Touchable';
+
+const BUTTON_WIDTH = 72;
+const BUTTON_GAP = 8;
+
+/** The width that this button and the add button cover at the right of their parent. */
+export const TODAY_BUTTON_INSET = FLOATING_BUTTON_INSET + BUTTON_GAP + BUTTON_WIDTH;
+
+/** Floats to the left of the add button. */
+export function TodayButton({ onPress }: { onPress: () => void }) {
+  const styles = useStyles();
+  const { t } = useLocalization();
+  return (
+    <Touchable label={t('calendar.goToToday')} style={styles.button} onPress={onPress}>
+      <Text weight="semibold" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {t('dates.today')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    position: 'absolute',
+    right: FLOATING_BUTTON_INSET + BUTTON_GAP,
+    bottom: (FLOATING_BUTTON_INSET + SCREEN_MARGIN - MIN_TOUCH_SIZE) / 2,
+    width: BUTTON_WIDTH,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.raisedSurface,
+    boxShadow: SHADOWS.raised,
+  },
+}));

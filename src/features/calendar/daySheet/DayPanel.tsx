@@ -1,0 +1,93 @@
+import type { Href } from 'expo-router';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { StyleSheet, View } from 'react-native';
+
+import { DayActions } from './DayActions';
+import { DayPaymentSections } from './DayPaymentSections';
+import { DeviceEventRow } from './DeviceEventRow';
+import { WorkItemRow } from './WorkItemRow';
+import { getCalendarRecords } from '../../../database/queries/calendarRecords';
+import { listAgendaEntries } from '../../../domain/calendarEntries';
+import { isDateInRange, type IsoDate } from '../../../domain/dates';
+import { listDayPayments } from '../../../domain/dayPayments';
+import { getHolidays } from '../../../domain/holidays';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { useQuery } from '../../../store/useQuery';
+import { useStoreState } from '../../../store/useStore';
+import { Badge } from '../../../ui/Badge';
+import { EmptyState } from '../../../ui/EmptyState';
+import { ListCard } from '../../../ui/ListCard';
+import { Notice } from '../../../ui/Notice';
+import { SheetPanel } from '../../../ui/sheet/SheetPanel';
+import { CalendarAccessNotice } from '../../deviceCalendar/CalendarAccessNotice';
+import type { CalendarAccess } from '../../deviceCalendar/useDeviceCalendar';
+
+interface DayPanelProps {
+  date: IsoDate;
+  calendarAccess: CalendarAccess;
+  onAddItem: () => void;
+  onCheckPayment: (paymentId: string) => void;
+  onOpenRoute: (href: Href) => void;
+}
+
+export function DayPanel({ date, calendarAccess, onAddItem, onCheckPayment, onOpenRoute }: DayPanelProps) {
+  const { t, language, formatLongDate } = useLocalization();
+  const { currentDate } = useStoreState();
+  const { workItems, payments } = useQuery(getCalendarRecords, { startDate: date, endDate: date });
+  const entries = listAgendaEntries(workItems, calendarAccess.events).filter((entry) =>
+    isDateInRange(date, entry),
+  );
+  const dayPayments = listDayPayments(payments, date);
+  const holidayNames = getHolidays(date).map((holiday) => holiday.name[language]);
+
+  const openJob = (jobId: string) => onOpenRoute(`/job/${jobId}`);
+  const openEvent = (eventKey: string) => onOpenRoute({ pathname: '/event', params: { date, eventKey } });
+
+  return (
+    <SheetPanel
+      title={formatLongDate(date, currentDate)}
+      accessory={date === currentDate && <Badge label={t('dates.today')} />}
+      footer={
+        <DayActions
+          canAddEvent={calendarAccess.status !== 'denied'}
+          onAddEvent={() => onOpenRoute({ pathname: '/event', params: { date } })}
+          onAddItem={onAddItem}
+        />
+      }
+    >
+      {holidayNames.length > 0 && (
+        <View style={styles.holidays}>
+          {holidayNames.map((name) => (
+            <Badge key={name} label={name} tone="overdue" />
+          ))}
+        </View>
+      )}
+      {entries.length > 0 && (
+        <ListCard>
+          {entries.map((entry) =>
+            entry.kind === 'workItem' ? (
+              <WorkItemRow key={entry.key} item={entry.item} date={date} onOpenJob={openJob} />
+            ) : (
+              <DeviceEventRow key={entry.key} event={entry.event} date={date} onOpenEvent={openEvent} />
+            ),
+          )}
+        </ListCard>
+      )}
+      <DayPaymentSections dayPayments={dayPayments} onCheckPayment={onCheckPayment} onOpenJob={openJob} />
+      {entries.length + dayPayments.length === 0 && <EmptyState title={t('calendar.day.empty')} />}
+      <CalendarAccessNotice access={calendarAccess} />
+      {calendarAccess.status === 'undetermined' && (
+        <Notice
+          icon={CalendarPlus}
+          tone="neutral"
+          message={t('calendar.day.connectCalendars')}
+          onPress={() => onOpenRoute('/settings/calendars')}
+        />
+      )}
+    </SheetPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  holidays: { alignItems: 'flex-start', gap: 4, paddingHorizontal: 4 },
+});

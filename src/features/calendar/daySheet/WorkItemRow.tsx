@@ -1,0 +1,34 @@
+import { AgendaRow } from './AgendaRow';
+import { setWorkItemDone } from '../../../database/commands/jobs';
+import type { IsoDate } from '../../../domain/dates';
+import type { WorkItemEntry } from '../../../domain/entries';
+import { joinDetails } from '../../../i18n/joinDetails';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { useExecuteCommand } from '../../../store/useExecuteCommand';
+import { useStoreState } from '../../../store/useStore';
+
+interface WorkItemRowProps {
+  item: WorkItemEntry;
+  date: IsoDate;
+  onOpenJob: (jobId: string) => void;
+}
+
+export function WorkItemRow({ item, date, onOpenJob }: WorkItemRowProps) {
+  const { formatScheduleTypeName } = useLocalization();
+  const executeCommand = useExecuteCommand();
+  const scheduleType = useStoreState().scheduleTypes.find(({ id }) => id === item.typeId);
+  const { job } = item;
+
+  return (
+    <AgendaRow
+      title={job.title}
+      details={joinDetails(scheduleType && formatScheduleTypeName(scheduleType), job.client, item.location)}
+      timing={item}
+      date={date}
+      tone={job.color}
+      isDone={item.doneAt !== null}
+      onDoneChange={(isDone) => executeCommand(setWorkItemDone, { jobId: job.id, itemId: item.id, isDone })}
+      onPress={() => onOpenJob(job.id)}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-native';
+
+import type { EntryText } from './entryText';
+import { CHIP_HEIGHT, DAY_HEADER_HEIGHT, LANE_HEIGHT } from './gridMetrics';
+import type { WeekLayout } from './monthLayout';
+import { BANNER_TEXT_INSET, useChipStyles, useChipStylesByTone } from './useChipStyles';
+import type { Overflow } from './weekOverflow';
+import { isBanner, type Segment } from './weekSegments';
+import type { CalendarEntry } from '../../../domain/calendarEntries';
+import { DAYS_PER_WEEK } from '../../../domain/dates';
+import { Icon } from '../../../ui/Icon';
+import type { ToneName } from '../../../ui/theme/colors';
+import { MAX_COMPACT_FONT_SCALE } from '../../../ui/theme/tokens';
+
+const NO_BREAK_SPACE = '\u00a0';
+
+/** The chips, bars and banners over a week. A month has up to a hundred, so each is one bare `Text`. */
+export function WeekChips({ week, entryText }: { week: WeekLayout; entryText: EntryText }) {
+  const chipStyles = useChipStyles();
+  const stylesByTone = useChipStylesByTone();
+
+  function renderSegment(segment: Segment) {
+    const { content, columnIndex, columnCount } = segment;
+    const key = `${content.key}:${columnIndex}`;
+    const frame = getFrame(segment, week.height);
+    if (content.kind === 'holiday') return renderText(key, content.name, [chipStyles.holiday, frame]);
+
+    const text = entryText.formatChip(content, columnCount * week.columnWidth - BANNER_TEXT_INSET);
+    if (content.kind === 'receipt' && content.amount > 0) {
+      return (
+        <View key={key} style={[chipStyles.receipt, frame]}>
+          <Icon icon={Check} size={11} color="received" />
+          {renderText(key, text, chipStyles.receiptText)}
+        </View>
+      );
+    }
+
+    const bannerStyle = isBanner(content) && [
+      chipStyles.banner,
+      columnCount === 1 && chipStyles.narrowBanner,
+    ];
+    // Text with no space wraps after the last character that fits, and the frame hides the second line.
+    const unbrokenText = text.replace(/\s/g, NO_BREAK_SPACE);
+    return renderText(key, unbrokenText, [stylesByTone[getEntryTone(content)], bannerStyle, frame]);
+  }
+
+  function renderOverflow({ columnIndex, laneIndex, hiddenCount }: Overflow) {
+    const frame = getFrame(
+      { columnIndex, columnCount: 1, laneIndex: laneIndex ?? 0, laneCount: 1 },
+      week.height,
+    );
+    const style = laneIndex === null ? chipStyles.overflowInHeader : chipStyles.overflowInLane;
+    return renderText(`overflow:${columnIndex}`, `+${hiddenCount}`, [frame, style]);
+  }
+
+  return (
+    <View aria-hidden style={styles.layer}>
+      {week.segments.map(renderSegment)}
+      {week.overflows.map(renderOverflow)}
+    </View>
+  );
+}
+
+function renderText(key: string, text: string, style: StyleProp<TextStyle>) {
+  return (
+    <Text key={key} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} textBreakStrategy="simple" style={style}>
+      {text}
+    </Text>
+  );
+}
+
+/** Uses percentages of the week, which hold at every font scale. */
+function getFrame(
+  { columnIndex, columnCount, laneIndex, laneCount }: Omit<Segment, 'content'>,
+  weekHeight: number,
+) {
+  return {
+    left: formatPercentage(columnIndex / DAYS_PER_WEEK),
+    right: formatPercentage(1 - (columnIndex + columnCount) / DAYS_PER_WEEK),
+    top: formatPercentage((DAY_HEADER_HEIGHT + laneIndex * LANE_HEIGHT) / weekHeight),
+    height: formatPercentage((CHIP_HEIGHT + (laneCount - 1) * LANE_HEIGHT) / weekHeight),
+  };
+}
+
+function formatPercentage(fraction: number): `${number}%` {
+  return `${fraction * 100}%`;
+}
+
+function getEntryTone(entry: CalendarEntry): ToneName {
+  switch (entry.kind) {
+    case 'workItem':
+      return entry.item.job.color;
+    case 'deviceEvent':
+      return 'neutral';
+    case 'payday':
+      return entry.state;
+    case 'receipt':
+      return 'received';
+  }
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,70 @@
+import { memoize } from 'es-toolkit';
+
+import { estimateChipTextWidth } from './gridMetrics';
+import type { CalendarEntry, PaydayEntry } from '../../../domain/calendarEntries';
+import { countDaysBetween, type IsoDate } from '../../../domain/dates';
+import type { CalendarDay } from '../../../domain/monthModel';
+import { joinDetails } from '../../../i18n/joinDetails';
+import type { Localization } from '../../../i18n/localization';
+
+export type EntryText = ReturnType<typeof createEntryText>;
+
+/** Words the entries of one month. A payday is translated once, however many days and weeks it covers. */
+export function createEntryText(localization: Localization, currentDate: IsoDate) {
+  const { t, language, formatAmount, formatCompactAmount, formatLongDate, formatPayday } = localization;
+
+  const getPaydayParts = memoize(({ payday, payments, amount, state, endDate }: PaydayEntry) => ({
+    period: payday.kind === 'exact' ? t(`common.money.${state}`) : formatPayday(payday, endDate),
+    subject:
+      payments.length > 1 ? t('calendar.paymentCount', { count: payments.length }) : payments[0]?.job.title,
+    total: formatAmount(amount),
+    delay:
+      state === 'overdue' && t('common.money.daysLate', { count: countDaysBetween(endDate, currentDate) }),
+  }));
+
+  /** `Early Feb · Launch reels ₩773,600 · 7 days late` */
+  function describePayday(entry: PaydayEntry): string {
+    const { period, subject, total, delay } = getPaydayParts(entry);
+    return joinDetails(period, `${subject} ${total}`, delay);
+  }
+
+  function describeEntry(entry: CalendarEntry): string {
+    if (entry.kind === 'payday') return describePayday(entry);
+    if (entry.kind !== 'receipt') return entry.title || t('deviceCalendar.untitled');
+    const direction = t(entry.amount > 0 ? 'common.money.received' : 'calendar.refunded');
+    return `${direction} ${formatAmount(Math.abs(entry.amount))}`;
+  }
+
+  /** Returns the most detailed text that fits `width`. */
+  function formatBanner(entry: PaydayEntry, width: number): string {
+    const { period, subject, total } = getPaydayParts(entry);
+    const compactTotal = `₩${formatCompactAmount(entry.amount)}`;
+    const candidates = [
+      describePayday(entry),
+      joinDetails(period, `${subject} ${total}`),
+      joinDetails(period, total),
+      joinDetails(period, compactTotal),
+      total,
+    ];
+    return candidates.find((text) => estimateChipTextWidth(text) <= width) ?? compactTotal;
+  }
+
+  function formatChip(entry: CalendarEntry, width: number): string {
+    if (entry.kind === 'receipt') return formatCompactAmount(entry.amount);
+    if (entry.kind !== 'payday') return describeEntry(entry);
+    return entry.payday.kind === 'exact'
+      ? `₩${formatCompactAmount(entry.amount)}`
+      : formatBanner(entry, width);
+  }
+
+  /** What a screen reader announces: the date and everything on it, including what "+N" hides. */
+  function describeDay({ date, holidays, entries }: CalendarDay): string {
+    const parts = [formatLongDate(date, currentDate)];
+    if (date === currentDate) parts.push(t('dates.today'));
+    for (const holiday of holidays) parts.push(holiday.name[language]);
+    for (const entry of entries) parts.push(describeEntry(entry));
+    return parts.join(', ');
+  }
+
+  return { formatChip, describeDay };
+}
