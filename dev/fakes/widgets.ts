@@ -1,5 +1,39 @@
 import type { Widgets } from '../../src/services/widgets';
+import type { WidgetSnapshot } from '../../src/services/widgetSnapshot';
 
-export function createFakeWidgets(): Widgets {
-  return {};
+export interface FakeWidgets extends Widgets {
+  /** PNG bytes by image name. */
+  images: Map<string, Uint8Array>;
+  /** Returns the latest snapshot, and throws before the first write. */
+  getSnapshot(): WidgetSnapshot;
+  emitBackground(): void;
+}
+
+export function createFakeWidgets(): FakeWidgets {
+  const images = new Map<string, Uint8Array>();
+  const backgroundListeners = new Set<() => void>();
+  let latestSnapshot: WidgetSnapshot | null = null;
+
+  return {
+    images,
+    getSnapshot() {
+      if (!latestSnapshot) throw new Error('writeSnapshot has not been called');
+      return latestSnapshot;
+    },
+    writeSnapshot(snapshot) {
+      latestSnapshot = snapshot;
+    },
+    listImageNames: () => [...images.keys()],
+    async writeImage(imageName, pngBytes) {
+      images.set(imageName, pngBytes);
+    },
+    deleteImage(imageName) {
+      images.delete(imageName);
+    },
+    emitBackground: () => backgroundListeners.forEach((listener) => listener()),
+    subscribeToBackground(listener) {
+      backgroundListeners.add(listener);
+      return () => backgroundListeners.delete(listener);
+    },
+  };
 }

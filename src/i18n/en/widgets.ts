@@ -1,1 +1,38 @@
-export const widgets = {};
+export const widgets = {
+  openApp: 'Open the app',
+  syncFailed: 'Couldn’t update the widgets. Your data is saved.',
+  dayTitle: '{{weekday}} {{day}}',
+  allDay: 'All day',
+  tomorrow: 'Tomorrow',
+  comingUp: 'Coming up',
+  nextItem: 'Next',
+  thisWeek: 'This week',
+  monthReceived: 'Received in {{month}}',
+  monthExpected: 'Expected in {{month}}',
+  hiddenAmount: 'Hidden',
+  payday: 'Payday',
+  paid: 'Paid',
+  untitledEvent: 'No title',
+  titleAndMore: '{{title}} +{{otherCount}}',
+  empty: {
+    today: 'Nothing planned today',
+    upcoming: 'Nothing coming up',
+    week: 'Nothing planned this week',
+    month: 'Nothing planned yet',
+    income: 'No payments this month yet',
+    room: 'Tap to decorate',
+  },
+  /** The system's widget picker shows these. `app.config.ts` copies them into the native projects. */
+  picker: {
+    TodayWidget: { title: 'Today’s schedule', description: 'See what’s on today.' },
+    IncomeWidget: {
+      title: 'This month’s income',
+      description: 'See what you’ve received and what you still expect.',
+    },
+    WeekWidget: { title: 'Week timetable', description: 'See your week, day by day.' },
+    MonthWidget: { title: 'Month calendar', description: 'See the month’s jobs, paydays and holidays.' },
+    RoomWidget: { title: 'Cat room', description: 'Keep your cat and its room close by.' },
+    NextItemWidget: { title: 'Next item', description: 'See what’s next on your schedule.' },
+    ReceivedWidget: { title: 'Received this month', description: 'See how much has come in this month.' },
+  },
+};

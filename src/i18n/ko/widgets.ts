@@ -1,3 +1,36 @@
 import type { widgets as english } from '../en/widgets';
 
-export const widgets: typeof english = {};
+export const widgets: typeof english = {
+  openApp: '앱을 열어 주세요',
+  syncFailed: '위젯을 새로 고치지 못했어요. 입력한 내용은 저장돼 있어요.',
+  dayTitle: '{{day}}일 {{weekday}}',
+  allDay: '종일',
+  tomorrow: '내일',
+  comingUp: '다가오는 일정',
+  nextItem: '다음 일정',
+  thisWeek: '이번 주',
+  monthReceived: '{{month}} 받은 돈',
+  monthExpected: '{{month}} 받을 돈',
+  hiddenAmount: '금액 숨김',
+  payday: '입금일',
+  paid: '입금됨',
+  untitledEvent: '제목 없음',
+  titleAndMore: '{{title}} 외 {{otherCount}}건',
+  empty: {
+    today: '오늘은 일정이 없어요',
+    upcoming: '예정된 일정이 없어요',
+    week: '이번 주는 일정이 없어요',
+    month: '아직 일정이 없어요',
+    income: '아직 입금 소식이 없어요',
+    room: '눌러서 방을 꾸며요',
+  },
+  picker: {
+    TodayWidget: { title: '오늘 일정', description: '오늘 할 일을 바로 확인해요.' },
+    IncomeWidget: { title: '이번 달 수입', description: '받은 돈과 받을 돈을 한눈에 봐요.' },
+    WeekWidget: { title: '주간 시간표', description: '이번 주 일정을 요일별로 봐요.' },
+    MonthWidget: { title: '월간 달력', description: '이번 달 작업과 입금일, 공휴일을 봐요.' },
+    RoomWidget: { title: '고양이 방', description: '내가 꾸민 방과 고양이를 곁에 둬요.' },
+    NextItemWidget: { title: '다음 일정', description: '바로 다음 일정을 확인해요.' },
+    ReceivedWidget: { title: '이번 달 받은 돈', description: '이번 달에 들어온 돈을 확인해요.' },
+  },
+};
