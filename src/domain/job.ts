@@ -1,10 +1,12 @@
 import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
 
 import type { Attachment } from './attachment';
 import type { PaletteColor } from './paletteColor';
 import type { Payment } from './payment';
 import type { Tag } from './tag';
 import type { VatMode, WithholdingRate } from './tax';
+import { createOptionalTextSchema, createRequiredTextSchema } from './validation';
 import type { WorkItem, WorkStatus } from './workItem';
 
 /** A job with everything that belongs to it. Pure functions change it, and `saveJob` stores it whole. */
@@ -24,6 +26,14 @@ export interface Job {
   payments: Payment[];
   attachments: Attachment[];
 }
+
+export const jobTextSchema = z.object({
+  title: createRequiredTextSchema(60),
+  clientName: createOptionalTextSchema(60),
+  note: createOptionalTextSchema(2000),
+});
+
+export type JobText = z.infer<typeof jobTextSchema>;
 
 const DEFAULT_JOB_COLOR: PaletteColor = 'sky';
 
@@ -66,6 +76,20 @@ export function getJobClient(
 /** Finishing the last work item sets `done`; reopening or adding one sets `open`. `cancelled` stays. */
 export function setWorkItems(job: Job, workItems: WorkItem[]): Job {
   return { ...job, workItems, status: getNextStatus(job, workItems) };
+}
+
+/** Replaces the work item that has the id of `item`, or adds `item` when there is none. */
+export function upsertWorkItem(job: Job, item: WorkItem): Job {
+  if (!job.workItems.some(({ id }) => id === item.id)) return setWorkItems(job, [...job.workItems, item]);
+  return setWorkItems(
+    job,
+    job.workItems.map((existing) => (existing.id === item.id ? item : existing)),
+  );
+}
+
+/** Returns the status that a cancelled `job` has once it is restored. */
+export function getRestoredStatus({ workItems }: Job): WorkStatus {
+  return workItems.length > 0 && listUnfinishedIds(workItems).length === 0 ? 'done' : 'open';
 }
 
 export function replacePayment(job: Job, payment: Payment): Job {

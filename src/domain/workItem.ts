@@ -1,4 +1,14 @@
-import type { ClockTime, DateRange, IsoDate } from './dates';
+import { sortBy } from 'es-toolkit';
+
+import {
+  addDays,
+  countDaysBetween,
+  getClockTime,
+  type ClockTime,
+  type DateRange,
+  type IsoDate,
+} from './dates';
+import { createOptionalTextSchema } from './validation';
 
 export const WORK_STATUSES = ['open', 'done', 'cancelled'] as const;
 export type WorkStatus = (typeof WORK_STATUSES)[number];
@@ -21,6 +31,8 @@ export interface WorkItem extends DateRange {
   occurrenceAmount: number | null;
 }
 
+export const locationSchema = createOptionalTextSchema(100);
+
 export function createWorkItem(id: string, typeId: string, date: IsoDate): WorkItem {
   return {
     id,
@@ -34,4 +46,49 @@ export function createWorkItem(id: string, typeId: string, date: IsoDate): WorkI
     seriesId: null,
     occurrenceAmount: null,
   };
+}
+
+export function sortWorkItems(items: readonly WorkItem[]): WorkItem[] {
+  return sortBy(items, [(item) => `${item.startDate} ${item.startTime ?? ''}`]);
+}
+
+/** Keeps the number of days that `item` lasts. */
+export function moveWorkItem(item: WorkItem, startDate: IsoDate): WorkItem {
+  return { ...item, startDate, endDate: addDays(startDate, countDaysBetween(item.startDate, item.endDate)) };
+}
+
+/** Returns the date that a new item starts at: the date of the job's last item, unless that has passed. */
+export function suggestItemDate(items: readonly WorkItem[], currentDate: IsoDate): IsoDate {
+  const lastDate = sortWorkItems(items).at(-1)?.startDate ?? currentDate;
+  return lastDate > currentDate ? lastDate : currentDate;
+}
+
+/** Returns one hour after `startTime`, or the last minute of the day. */
+export function suggestEndTime(startTime: ClockTime): ClockTime {
+  const [hour = 0, minute = 0] = startTime.split(':').map(Number);
+  return hour < 23 ? getClockTime({ hour: hour + 1, minute }) : '23:59';
+}
+
+export function hasValidTimes({ startDate, endDate, startTime, endTime }: WorkItem): boolean {
+  return startTime === null || endTime === null || startDate < endDate || startTime < endTime;
+}
+
+/** Returns the first of `otherItems` that shares time with `item`. An item with no `startTime` overlaps nothing. */
+export function findOverlappingItem<Item extends WorkItem>(
+  item: WorkItem,
+  otherItems: readonly Item[],
+): Item | undefined {
+  if (item.startTime === null) return undefined;
+  const span = getTimeSpan(item);
+  return otherItems.find((otherItem) => {
+    if (otherItem.id === item.id || otherItem.startTime === null) return false;
+    const otherSpan = getTimeSpan(otherItem);
+    return span.start === otherSpan.start || (span.start < otherSpan.end && otherSpan.start < span.end);
+  });
+}
+
+/** Without `endTime`, a one-day item is an instant and a longer item lasts to the end of `endDate`. */
+function getTimeSpan({ startDate, endDate, startTime, endTime }: WorkItem) {
+  const defaultEndTime = startDate === endDate ? startTime : '24:00';
+  return { start: `${startDate} ${startTime}`, end: `${endDate} ${endTime ?? defaultEndTime}` };
 }
