@@ -1,0 +1,1 @@
+export { StoredJobScreen as default } from '../../features/jobEditor/StoredJobScreen';

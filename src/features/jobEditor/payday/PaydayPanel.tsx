@@ -1,0 +1,95 @@
+import Split from 'lucide-react-native/icons/split';
+import { useState, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { describeSplit } from './describeSplit';
+import { InstalmentField } from './InstalmentField';
+import { PaydayPicker } from './PaydayPicker';
+import { usePaydayConfirmLabel } from './usePaydayConfirmLabel';
+import { usePaydayForm } from './usePaydayForm';
+import { setPayday } from '../../../domain/instalments';
+import { getJobFee, type Job } from '../../../domain/job';
+import type { Payment } from '../../../domain/payment';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { useStoreState } from '../../../store/useStore';
+import { Button } from '../../../ui/Button';
+import { SheetPanel } from '../../../ui/sheet/SheetPanel';
+import { PanelActions } from '../PanelActions';
+import type { ItemPanelProps } from '../schedule/itemPanelProps';
+import { TypeChips } from '../schedule/TypeChips';
+import { useRequiredInput } from '../useRequiredInput';
+
+interface PaydayPanelProps extends ItemPanelProps {
+  payment?: Payment;
+}
+
+export function PaydayPanel({
+  draft,
+  payment,
+  typeId = 'payment',
+  date,
+  onChangeKind,
+  onClose,
+  children,
+}: PropsWithChildren<PaydayPanelProps>) {
+  const localization = useLocalization();
+  const { currentDate } = useStoreState();
+  const { t } = localization;
+  const { job } = draft;
+  const fee = getJobFee(job);
+  const form = usePaydayForm(job, { payment, typeId, date });
+  const { inputRef, visibleError, revealError } = useRequiredInput(form.amountField.text, form.error);
+  const [isAmountVisible, setIsAmountVisible] = useState(fee === 0 || form.amountField.amount !== fee);
+  const confirmLabel = usePaydayConfirmLabel(form.payday);
+
+  function applyJob(nextJob: Job) {
+    draft.setFields(nextJob);
+    onClose();
+  }
+
+  return (
+    <SheetPanel
+      title={t('jobEditor.payday.title')}
+      accessory={
+        !isAmountVisible && (
+          <Button
+            label={t('jobEditor.payday.split')}
+            icon={Split}
+            variant="secondary"
+            size="small"
+            style={styles.splitButton}
+            onPress={() => setIsAmountVisible(true)}
+          />
+        )
+      }
+      footer={
+        <PanelActions
+          confirmLabel={confirmLabel}
+          onConfirm={() => (form.error ? revealError() : applyJob(form.nextJob))}
+          onDelete={payment?.payday ? () => applyJob(setPayday(job, payment, null)) : undefined}
+        />
+      }
+    >
+      <TypeChips
+        typeId={form.payday.typeId}
+        onChange={(nextTypeId) => form.setPayday({ ...form.payday, typeId: nextTypeId })}
+        onChangeKind={onChangeKind}
+      />
+      {isAmountVisible && (
+        <InstalmentField
+          field={form.amountField}
+          isWholeFee={fee === 0}
+          summary={form.error ? '' : describeSplit({ ...form, job }, currentDate, localization)}
+          error={visibleError}
+          inputRef={inputRef}
+        />
+      )}
+      <PaydayPicker job={job} payday={form.payday} workDate={form.workDate} onChange={form.setPayday} />
+      {children}
+    </SheetPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  splitButton: { marginLeft: 'auto', marginRight: -4 },
+});

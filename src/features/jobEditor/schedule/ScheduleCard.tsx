@@ -1,0 +1,61 @@
+import { useState } from 'react';
+
+import { AddItemChips } from './AddItemChips';
+import { PaymentItemRow } from './PaymentItemRow';
+import { WorkItemRow } from './WorkItemRow';
+import { listScheduleEntries, selectCurrentEntries } from '../../../domain/jobSchedule';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { Button } from '../../../ui/Button';
+import { ListCard } from '../../../ui/ListCard';
+import type { EditorPanel } from '../useEditorPanel';
+import type { DraftController } from '../useJobDraft';
+
+const MAX_UNCOLLAPSED_ROW_COUNT = 8;
+const COLLAPSED_ROW_COUNT = 5;
+
+interface ScheduleCardProps {
+  draft: DraftController;
+  onOpenPanel: (panel: EditorPanel) => void;
+}
+
+export function ScheduleCard({ draft, onOpenPanel }: ScheduleCardProps) {
+  const { t } = useLocalization();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const entries = listScheduleEntries(draft.job);
+  const isCollapsible = entries.length > MAX_UNCOLLAPSED_ROW_COUNT;
+  const visibleEntries =
+    isCollapsible && !isExpanded ? selectCurrentEntries(entries, COLLAPSED_ROW_COUNT) : entries;
+
+  return (
+    <ListCard>
+      {visibleEntries.map((entry) =>
+        entry.kind === 'workItem' ? (
+          <WorkItemRow key={entry.item.id} draft={draft} item={entry.item} onOpenPanel={onOpenPanel} />
+        ) : (
+          <PaymentItemRow
+            key={entry.payment.id}
+            draft={draft}
+            payment={entry.payment}
+            onOpenPanel={onOpenPanel}
+          />
+        ),
+      )}
+      {isCollapsible && (
+        <Button
+          label={
+            isExpanded
+              ? t('jobEditor.schedule.showFewer')
+              : t('jobEditor.schedule.showAll', { entryCount: entries.length })
+          }
+          variant="plain"
+          size="small"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      <AddItemChips
+        isScheduleEmpty={entries.length === 0}
+        onAdd={(type) => onOpenPanel({ kind: 'newItem', type })}
+      />
+    </ListCard>
+  );
+}

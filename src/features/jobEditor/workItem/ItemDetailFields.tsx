@@ -1,0 +1,42 @@
+import type { WorkItemForm } from './useWorkItemForm';
+import { suggestEndTime } from '../../../domain/workItem';
+import { useLocalization } from '../../../i18n/useLocalization';
+import { FieldError } from '../../../ui/form/FieldError';
+import { TextField } from '../../../ui/form/TextField';
+import { TimeField } from '../../../ui/form/TimeField';
+import { ListCard } from '../../../ui/ListCard';
+
+export function ItemDetailFields({ form }: { form: WorkItemForm }) {
+  const { t } = useLocalization();
+  const { values, setFields } = form;
+  return (
+    <>
+      <TextField
+        label={t('jobEditor.item.location')}
+        placeholder={t('jobEditor.item.locationPlaceholder')}
+        returnKeyType="done"
+        value={values.location}
+        error={form.locationError}
+        onChangeText={(location) => setFields({ location })}
+      />
+      <ListCard>
+        <TimeField
+          label={t('jobEditor.item.startTime')}
+          time={values.startTime}
+          onChange={(startTime) => setFields({ startTime })}
+          onClear={() => setFields({ startTime: null, endTime: null })}
+        />
+        {values.startTime !== null && (
+          <TimeField
+            label={t('jobEditor.item.endTime')}
+            time={values.endTime}
+            defaultTime={suggestEndTime(values.startTime)}
+            onChange={(endTime) => setFields({ endTime })}
+            onClear={() => setFields({ endTime: null })}
+          />
+        )}
+      </ListCard>
+      <FieldError message={form.timeError} />
+    </>
+  );
+}
