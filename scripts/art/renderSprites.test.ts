@@ -5,8 +5,9 @@ import path from 'node:path';
 import { PNG } from 'pngjs';
 
 import { createPixelData } from './output/pixelData';
-import { encodePng } from './output/png';
+import { encodeRgba } from './output/png';
 import { IMAGE_DIRECTORY, listImages, SPRITE_SCALE } from './output/spriteModule';
+import type { Raster } from './raster';
 import { groupSprites, renderModels } from './renderSprites';
 import committedPixelData from '../../src/features/room/sprites/generated/pixels.json';
 import { getRoomShellPixels } from '../../src/features/room/sprites/spritePixels';
@@ -14,8 +15,8 @@ import { getRoomShellPixels } from '../../src/features/room/sprites/spritePixels
 const models = renderModels();
 
 /** Compares decoded pixels, because compressed bytes differ between zlib versions. */
-function hasSamePixels(firstPng: Buffer, secondPng: Buffer): boolean {
-  return PNG.sync.read(firstPng).data.equals(PNG.sync.read(secondPng).data);
+function hasSamePixels(filePath: string, raster: Raster): boolean {
+  return PNG.sync.read(readFileSync(filePath)).data.equals(encodeRgba(raster, SPRITE_SCALE));
 }
 
 test('the committed pixel data matches the definitions', () => {
@@ -33,9 +34,7 @@ describe.each(Object.entries(groupSprites(models)))('the committed %s images', (
 
   test('match the definitions', () => {
     const stalePaths = images
-      .filter(
-        ({ filePath, raster }) => !hasSamePixels(readFileSync(filePath), encodePng(raster, SPRITE_SCALE)),
-      )
+      .filter(({ filePath, raster }) => !hasSamePixels(filePath, raster))
       .map(({ filePath }) => filePath);
 
     expect(stalePaths).toEqual([]);

@@ -1,6 +1,7 @@
 import type { GridLayer, PixelGrid } from '../pixelGrid';
 import { createRaster, drawLayers, getPixel, type Raster } from '../raster';
 import * as parts from './catParts';
+import * as tails from './catTails';
 
 /** The anchor is centred horizontally, so a mirrored frame stays in position. */
 const CANVAS = { width: 30, height: 26, offsetX: -15, offsetY: -23 };
@@ -27,7 +28,7 @@ function drawSitting(face: PixelGrid, tail: PixelGrid, headOffsetX = 0): Raster 
 
 function drawJumping(height: number): Raster {
   return drawLayers(CANVAS, [
-    [parts.OUTWARD_TAIL, 21, 17 - height],
+    [tails.OUTWARD_TAIL, 21, 17 - height],
     ...createHeadLayers(parts.LAUGH, 6, 5 - height),
     [parts.JUMPING_BODY, 3, 13 - height],
   ]);
@@ -36,7 +37,7 @@ function drawJumping(height: number): Raster {
 function drawSleeping(breathHeight: number): Raster {
   return drawLayers(CANVAS, [
     [parts.CURLED_BODY, 13, 15 - breathHeight],
-    [parts.CURLED_TAIL, 13, 22],
+    [tails.CURLED_TAIL, 13, 22],
     ...createHeadLayers(parts.CLOSED_EYES, 1, 11),
     [parts.CHIN, 1, 24],
   ]);
@@ -52,7 +53,7 @@ function drawWalkingTowards(stride: number): Raster {
   return drawLayers(CANVAS, [
     createLegLayer(17, 21, -stride),
     [parts.BODY_FROM_FRONT, 8, 14 - bob],
-    [parts.RAISED_TAIL, 22, 8 - bob],
+    [tails.RAISED_TAIL, 22, 8 - bob],
     createLegLayer(20, 21, stride),
     createLegLayer(9, 22, stride),
     createLegLayer(13, 22, -stride),
@@ -69,11 +70,11 @@ function drawWalkingAway(stride: number): Raster {
     createLegLayer(7, 22, stride),
     createLegLayer(11, 22, -stride),
     [parts.HEAD_FROM_BEHIND, 11, 4 - bob],
-    [parts.RAISED_TAIL_FROM_BEHIND, 2, 9 - bob],
+    [tails.RAISED_TAIL_FROM_BEHIND, 2, 9 - bob],
   ]);
 }
 
-export const SITTING_CAT = drawSitting(parts.OPEN_EYES, parts.UPRIGHT_TAIL);
+export const SITTING_CAT = drawSitting(parts.OPEN_EYES, tails.UPRIGHT_TAIL);
 export const SLEEPING_CAT = drawSleeping(0);
 
 /** The sitting cat, cropped to the size that `ui/CatImage` draws. */
@@ -83,13 +84,13 @@ export const MASCOT = createRaster({ width: 24, height: 20, offsetX: -9, offsetY
 
 export const CAT_FRAMES = {
   sit: [SITTING_CAT],
-  blink: [drawSitting(parts.CLOSED_EYES, parts.UPRIGHT_TAIL)],
-  tailSwish: [parts.OUTWARD_TAIL, parts.UPRIGHT_TAIL, parts.INWARD_TAIL, parts.UPRIGHT_TAIL].map((tail) =>
+  blink: [drawSitting(parts.CLOSED_EYES, tails.UPRIGHT_TAIL)],
+  tailSwish: [tails.OUTWARD_TAIL, tails.UPRIGHT_TAIL, tails.INWARD_TAIL, tails.UPRIGHT_TAIL].map((tail) =>
     drawSitting(parts.OPEN_EYES, tail),
   ),
   walkTowards: WALK_STRIDES.map(drawWalkingTowards),
   walkAway: WALK_STRIDES.map(drawWalkingAway),
   sleep: [SLEEPING_CAT, drawSleeping(1)],
-  happy: [drawSitting(parts.SMILE, parts.UPRIGHT_TAIL, -1), drawSitting(parts.SMILE, parts.OUTWARD_TAIL, 1)],
-  celebrate: [drawSitting(parts.SMILE, parts.OUTWARD_TAIL), ...[2, 5, 2].map(drawJumping)],
+  happy: [drawSitting(parts.SMILE, tails.UPRIGHT_TAIL, -1), drawSitting(parts.SMILE, tails.OUTWARD_TAIL, 1)],
+  celebrate: [drawSitting(parts.SMILE, tails.OUTWARD_TAIL), ...[2, 5, 2].map(drawJumping)],
 };

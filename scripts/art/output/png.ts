@@ -4,19 +4,22 @@ import { PNG } from 'pngjs';
 
 import type { Raster } from '../raster';
 
-const BYTES_PER_PIXEL = 4;
-
 /** PNG's "up" filter turns the repeated rows of an enlarged image into zeros. */
 const UP_FILTER = 2;
 
-/** Returns `raster` as a PNG file, enlarged `scale` times by nearest neighbour. */
-export function encodePng({ width, height, rows }: Raster, scale: number): Buffer {
-  const image = new PNG({ width: width * scale, height: height * scale });
+/** Returns the RGBA bytes of a raster, enlarged `scale` times by nearest neighbour. */
+export function encodeRgba({ rows }: Raster, scale: number): Buffer {
   const scanlines = rows.map((row) =>
-    Buffer.concat(
-      row.map((color) => Buffer.alloc(BYTES_PER_PIXEL * scale, color ? `${color.slice(1)}ff` : '00', 'hex')),
+    Buffer.from(
+      row.map((color) => (color ? `${color.slice(1)}ff` : '00000000').repeat(scale)).join(''),
+      'hex',
     ),
   );
-  image.data = Buffer.concat(scanlines.flatMap((scanline) => Array<Buffer>(scale).fill(scanline)));
+  return Buffer.concat(scanlines.flatMap((scanline) => Array<Buffer>(scale).fill(scanline)));
+}
+
+export function encodePng(raster: Raster, scale: number): Buffer {
+  const image = new PNG({ width: raster.width * scale, height: raster.height * scale });
+  image.data = encodeRgba(raster, scale);
   return PNG.sync.write(image, { filterType: UP_FILTER, deflateStrategy: constants.Z_DEFAULT_STRATEGY });
 }

@@ -46,13 +46,13 @@ export const cushion: Model = {
 export const catTower: Model = {
   den: [box([1, 1, 0], [14, 14, 13]), 'blush'],
   entrance: [disc([4, 14, 1], [8, 1, 9]), 'cocoa'],
-  tallPost: [cylinder([4, 4, 13], [4, 4, 25]), paintStripes('z', 2, ['straw', 'wood'])],
-  shortPost: [cylinder([10, 10, 13], [3, 3, 9]), paintStripes('z', 2, ['straw', 'wood'])],
-  step: [cylinder([6, 6, 22], [10, 10, 2]), 'cream'],
-  perch: [difference(cylinder([0, 0, 37], [13, 13, 4]), cylinder([1.5, 1.5, 39], [10, 10, 3])), 'cream'],
-  perchPad: [cylinder([1.5, 1.5, 39], [10, 10, 1]), 'pink'],
-  string: [rod([2.5, 11, 37], [2.5, 11, 30], 0.4), 'cream'],
-  pompom: [sphere([2.5, 11, 28], 1.8), 'red'],
+  tallPost: [cylinder([3, 6, 13], [4, 4, 25]), paintStripes('z', 2, ['straw', 'wood'])],
+  shortPost: [cylinder([10.5, 6.5, 13], [3, 3, 9]), paintStripes('z', 2, ['straw', 'wood'])],
+  step: [cylinder([8, 3.5, 22], [8, 9, 2]), 'cream'],
+  perch: [difference(cylinder([0, 1.5, 37], [13, 13, 4]), cylinder([1.5, 3, 39], [10, 10, 3])), 'cream'],
+  perchPad: [cylinder([1.5, 3, 39], [10, 10, 1]), 'pink'],
+  string: [rod([5, 13.5, 37], [5, 13.5, 30], 0.4), 'cream'],
+  pompom: [sphere([5, 13.5, 28], 1.8), 'red'],
 };
 
 export const yarnBall: Model = {

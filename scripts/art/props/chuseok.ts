@@ -14,16 +14,17 @@ import {
 } from '../rendering/shapes';
 
 function createHalfMoon([x, y, z]: Vector): Shape {
-  return difference(ellipsoid([x, y, z - 5], [9, 3.5, 11]), box([x - 1, y - 1, z - 6], [11, 6, 6]));
+  return difference(ellipsoid([x, y, z - 4], [6.5, 2.5, 8.5]), box([x - 1, y - 1, z - 6], [11, 6, 6]));
 }
 
 export const songpyeon: Model = {
-  foot: [cone([3, 3, 0], [10, 10, 3], 1, 0.6), 'cocoa'],
-  plate: [cylinder([0, 0, 3], [16, 16, 1]), 'darkWood'],
-  pineNeedles: [cylinder([1.5, 1.5, 3], [13, 13, 1]), 'pine'],
-  greenCake: [createHalfMoon([3.5, 1, 4]), 'lime'],
-  pinkCake: [createHalfMoon([3.5, 6.25, 4]), 'pink'],
-  whiteCake: [createHalfMoon([3.5, 11.5, 4]), 'white'],
+  foot: [cone([3, 3, 0], [10, 10, 4], 1, 0.5), 'cocoa'],
+  plate: [cylinder([0, 0, 4], [16, 16, 1]), 'darkWood'],
+  pineNeedles: [cylinder([1.5, 1.5, 4], [13, 13, 1]), 'pine'],
+  yellowCake: [createHalfMoon([1, 3, 5]), 'yellow'],
+  greenCake: [createHalfMoon([8.5, 3, 5]), 'lime'],
+  pinkCake: [createHalfMoon([1, 10.5, 5]), 'pink'],
+  whiteCake: [createHalfMoon([8.5, 10.5, 5]), 'white'],
 };
 
 export const silkLantern: Model = {

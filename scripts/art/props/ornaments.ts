@@ -54,7 +54,7 @@ const PIG_FACE = parseGrid(
 
 export const piggyBank: Model = {
   legs: [createSpheres(1.8, [8, 12, 1.8], [12, 8, 1.8], [4, 8, 1.8], [8, 4, 1.8]), 'pink'],
-  body: [ellipsoid([1.5, 0.5, 1], [13, 15, 12]), paintBillboard('pink', [8, 11, 8], PIG_FACE)],
+  body: [ellipsoid([1.5, 0.5, 1], [13, 15, 12]), paintBillboard('pink', [8, 12, 7], PIG_FACE)],
   ears: [repeatShape(cone([3, 9, 12], [3.5, 2.5, 5], 1, 0.2), 2, [6.5, 0, 0]), 'jelly'],
   tail: [ring([6, 0, 6], [4, 1, 4], 1), 'jelly'],
   coin: [disc([5, 4, 12], [6, 1, 6]), 'yellow', 'unlit'],

@@ -1,11 +1,6 @@
 import { range } from 'es-toolkit';
 
-import {
-  rotateFootprint,
-  WALL_HEIGHT,
-  type Footprint,
-  type Rotation,
-} from '../../../src/domain/room/roomGeometry';
+import { rotateFootprint, type Footprint, type Rotation } from '../../../src/domain/room/roomGeometry';
 import type { SpriteBounds } from '../../../src/features/room/sprites/sprite';
 import { createRaster, trimRaster, type Raster } from '../raster';
 import { castRay, getNormal, type Hit, type Ray } from './castRay';
@@ -13,7 +8,7 @@ import { VOXELS_PER_CELL, type Model, type Vector } from './model';
 import { getSurfaceTone, shadeColor, type Tone } from './shading';
 
 /** Pixels rendered around the footprint, which the trim of the room shell needs. */
-const VIEWPORT_MARGIN = 8;
+const VIEWPORT_MARGIN = 5;
 
 /** A pixel gets a contour when a neighbouring pixel of another part is this many voxels nearer. */
 const CONTOUR_DEPTH = 3;
@@ -27,13 +22,13 @@ function getViewDirection(rotation: Rotation): Vector {
   return rotateVector([1, 1, 1], 4 - rotation);
 }
 
-function getViewport({ width, depth }: Footprint): SpriteBounds {
+function getViewport({ width, depth }: Footprint, modelHeight: number): SpriteBounds {
   const floorWidth = (width + depth) * VOXELS_PER_CELL;
   return {
     width: floorWidth + 2 * VIEWPORT_MARGIN,
-    height: floorWidth / 2 + WALL_HEIGHT + 2 * VIEWPORT_MARGIN,
+    height: floorWidth / 2 + modelHeight + 2 * VIEWPORT_MARGIN,
     offsetX: -depth * VOXELS_PER_CELL - VIEWPORT_MARGIN,
-    offsetY: -WALL_HEIGHT - VIEWPORT_MARGIN,
+    offsetY: -modelHeight - VIEWPORT_MARGIN,
   };
 }
 
@@ -53,7 +48,8 @@ function createRay(pixelX: number, pixelY: number, footprint: Footprint, rotatio
 /** Draws `model` without an outline, anchored at the back corner of its rotated `footprint`. */
 export function renderModel(model: Model, footprint: Footprint, rotation: Rotation): Raster {
   const parts = Object.values(model);
-  const viewport = getViewport(rotateFootprint(footprint, rotation));
+  const modelHeight = Math.ceil(Math.max(...parts.map(([shape]) => shape.max[2])));
+  const viewport = getViewport(rotateFootprint(footprint, rotation), modelHeight);
   const { width, height, offsetX, offsetY } = viewport;
   const hits = range(offsetY, offsetY + height).map((y) =>
     range(offsetX, offsetX + width).map((x) => castRay(createRay(x, y, footprint, rotation), parts)),
