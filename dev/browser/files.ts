@@ -12,6 +12,11 @@ export async function createBrowserFileServices(): Promise<FileServices> {
   const fileStorage = await createPersistentFileStorage();
   const createFileUrl = (uri: string) => URL.createObjectURL(new Blob([fileStorage.getContent(uri).slice()]));
 
+  async function calculateSha256(uri: string): Promise<string> {
+    const digest = await crypto.subtle.digest('SHA-256', fileStorage.getContent(uri).slice());
+    return Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');
+  }
+
   async function downloadFile(uri: string): Promise<void> {
     Object.assign(document.createElement('a'), {
       href: createFileUrl(uri),
@@ -20,7 +25,7 @@ export async function createBrowserFileServices(): Promise<FileServices> {
   }
 
   return {
-    fileStorage: { ...fileStorage, getImageUri: memoize(createFileUrl) },
+    fileStorage: { ...fileStorage, calculateSha256, getImageUri: memoize(createFileUrl) },
     filePickers: {
       pickPhotos: () => pickFiles(fileStorage, { accept: 'image/*', multiple: true }),
       pickFiles: ({ allowsMultiple }) => pickFiles(fileStorage, { accept: '', multiple: allowsMultiple }),

@@ -49,7 +49,10 @@ export function serializeManifest(entries: BackupEntry[]): string {
 export function parseManifest(text: string): BackupEntry[] {
   const [syntaxError, json] = attempt<unknown, Error>(() => JSON.parse(text));
   const format = formatSchema.safeParse(json);
-  if (!format.success) throw new BackupError('foreign', `format must be ${FORMAT_NAME}`, syntaxError);
+  if (!format.success) {
+    const reason = text.includes(FORMAT_NAME) ? 'damaged' : 'foreign';
+    throw new BackupError(reason, `text must be JSON with format ${FORMAT_NAME} and a version`, syntaxError);
+  }
   if (format.data.version > FORMAT_VERSION) {
     throw new BackupError(
       'newer',
@@ -57,8 +60,9 @@ export function parseManifest(text: string): BackupEntry[] {
     );
   }
   const manifest = manifestSchema.safeParse(json);
-  if (!manifest.success)
+  if (!manifest.success) {
     throw new BackupError('damaged', 'entries does not match its schema', manifest.error);
+  }
   assertEntriesValid(manifest.data.entries);
   return manifest.data.entries;
 }
@@ -93,8 +97,12 @@ function assertEntriesValid(entries: BackupEntry[]): void {
       path === DATABASE_PATH ? MAX_DATABASE_BYTES : MAX_ATTACHMENT_BYTES,
     );
   }
-  if (entries[0]?.path !== DATABASE_PATH || uniqBy(entries, ({ path }) => path).length < entries.length) {
-    throw new BackupError('damaged', `entries must start with ${DATABASE_PATH} and have unique paths`);
+  // SQLite would open an empty file as a valid, empty database.
+  if (entries[0]?.path !== DATABASE_PATH || entries[0].sizeBytes === 0) {
+    throw new BackupError('damaged', `entries must start with a non-empty ${DATABASE_PATH}`);
+  }
+  if (uniqBy(entries, ({ path }) => path).length < entries.length) {
+    throw new BackupError('damaged', 'entries must have unique paths');
   }
 }
 

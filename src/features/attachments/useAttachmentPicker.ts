@@ -1,11 +1,12 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 
 import { attemptCleanup } from './attemptCleanup';
-import { FileTooLargeError, useDraftFiles } from './useDraftFiles';
+import { DraftClosedError, FileTooLargeError, useDraftFiles } from './useDraftFiles';
 import { MAX_ATTACHMENT_BYTES, type Attachment } from '../../domain/attachment';
 import { formatFileSize } from '../../i18n/formatFileSize';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useServices } from '../../services/services';
+import { showToast } from '../../ui/toast/showToast';
 
 /** Adds the photos or files that the user picks to `attachments`. One file's failure does not stop the others. */
 export function useAttachmentPicker(
@@ -34,11 +35,8 @@ export function useAttachmentPicker(
       try {
         addedAttachments.push(await storeFile(kind, file));
       } catch (error) {
-        const isOversized = error instanceof FileTooLargeError;
-        if (isOversized) oversizedCount += 1;
-        setErrorMessage(
-          isOversized ? formatSizeError(file.fileName, oversizedCount) : t('attachments.errors.attachFailed'),
-        );
+        if (error instanceof FileTooLargeError) oversizedCount += 1;
+        reportError(error, file.fileName, oversizedCount);
       }
     }
     if (addedAttachments.length > 0) {
@@ -47,8 +45,15 @@ export function useAttachmentPicker(
     for (const file of files) attemptCleanup(() => fileStorage.deleteFile(file.uri));
   }
 
-  function formatSizeError(name: string, count: number): string {
-    return t('attachments.errors.tooLarge', { name, count, limit: formatFileSize(MAX_ATTACHMENT_BYTES) });
+  function reportError(error: unknown, name: string, oversizedCount: number): void {
+    if (error instanceof FileTooLargeError) {
+      const limit = formatFileSize(MAX_ATTACHMENT_BYTES);
+      setErrorMessage(t('attachments.errors.tooLarge', { name, limit, count: oversizedCount }));
+    } else if (error instanceof DraftClosedError) {
+      showToast({ message: t('attachments.errors.draftClosed'), tone: 'error' });
+    } else {
+      setErrorMessage(t('attachments.errors.attachFailed'));
+    }
   }
 
   async function pickAttachments(kind: 'photo' | 'file'): Promise<void> {

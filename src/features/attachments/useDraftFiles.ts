@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { attemptCleanup } from './attemptCleanup';
 import { registerDraftFiles } from './orphanFiles';
@@ -9,11 +9,13 @@ import { useServices } from '../../services/services';
 import { useStore } from '../../store/useStore';
 
 export class FileTooLargeError extends Error {}
+export class DraftClosedError extends Error {}
 
 /**
  * Copies `file` into app storage and resolves to its attachment, for the caller to add to a job.
  *
  * @throws FileTooLargeError when `file` is larger than `MAX_ATTACHMENT_BYTES`.
+ * @throws DraftClosedError when the component has unmounted by the end of the copy.
  */
 export type StoreFile = (kind: 'photo' | 'file', file: NamedFile) => Promise<Attachment>;
 
@@ -25,6 +27,7 @@ export function useDraftFiles(attachments: Attachment[]): StoreFile {
   const store = useStore();
   const { fileStorage, clock, generateId } = useServices();
   const [fileNames] = useState(() => new Set<string>());
+  const isDraftOpen = useRef(false);
 
   useEffect(() => {
     for (const fileName of listStoredFileNames(attachments)) fileNames.add(fileName);
@@ -32,7 +35,11 @@ export function useDraftFiles(attachments: Attachment[]): StoreFile {
 
   useEffect(() => {
     const releaseDraftFiles = registerDraftFiles(store, fileStorage, fileNames);
-    return () => attemptCleanup(releaseDraftFiles);
+    isDraftOpen.current = true;
+    return () => {
+      isDraftOpen.current = false;
+      attemptCleanup(releaseDraftFiles);
+    };
   }, [store, fileStorage, fileNames]);
 
   return async function storeFile(kind, file) {
@@ -43,7 +50,12 @@ export function useDraftFiles(attachments: Attachment[]): StoreFile {
     const id = generateId();
     const storedFileName = createStoredFileName(id, file.fileName);
     fileNames.add(storedFileName);
-    await fileStorage.copyFile(file.uri, fileStorage.getFileUri('attachments', storedFileName));
+    const storedUri = fileStorage.getFileUri('attachments', storedFileName);
+    await fileStorage.copyFile(file.uri, storedUri);
+    if (!isDraftOpen.current) {
+      fileStorage.deleteFile(storedUri);
+      throw new DraftClosedError(`The draft closed before ${storedFileName} was stored`);
+    }
     return {
       id,
       kind,

@@ -66,8 +66,9 @@ export function getStagedUri(fileStorage: FileStorage, path: string): string {
 export function deleteStagedFiles(fileStorage: FileStorage): void {
   attemptCleanup(() => {
     for (const fileName of fileStorage.listFileNames('temporary')) {
-      if (fileName.startsWith(STAGED_FILE_PREFIX))
+      if (fileName.startsWith(STAGED_FILE_PREFIX)) {
         fileStorage.deleteFile(fileStorage.getFileUri('temporary', fileName));
+      }
     }
   });
 }

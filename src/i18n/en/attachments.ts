@@ -19,6 +19,7 @@ export const attachments = {
     tooLarge_one: '{{name}} is larger than {{limit}}, so it wasn’t attached.',
     tooLarge_other: '{{count}} files are larger than {{limit}}, so they weren’t attached.',
     attachFailed: 'Couldn’t attach that. Check your free storage and try again.',
+    draftClosed: 'You left the job before attaching finished. Please attach it again.',
     openFailed: 'Couldn’t open this attachment.',
   },
 };

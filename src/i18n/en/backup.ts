@@ -80,7 +80,7 @@ export const backup = {
     dataUnchanged: 'Your data hasn’t changed.',
   },
   reasons: {
-    foreign: 'It isn’t a Payday Cat backup. Choose the .tar file that you exported.',
+    foreign: 'It doesn’t look like a Payday Cat backup. Choose the .tar file that you exported.',
     newer: 'It was made by a newer version. Update Payday Cat and try again.',
     damaged: 'The file is damaged or incomplete.',
     unsafePath: 'It contains an unsafe file path.',

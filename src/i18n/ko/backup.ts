@@ -76,7 +76,7 @@ export const backup: typeof english = {
     dataUnchanged: '지금 기록은 그대로 있어요.',
   },
   reasons: {
-    foreign: '입금냥 백업 파일이 아니에요. 내보낸 .tar 파일을 골라 주세요.',
+    foreign: '입금냥 백업 파일이 아닌 것 같아요. 내보낸 .tar 파일을 골라 주세요.',
     newer: '더 새로운 버전에서 만든 백업이에요. 입금냥을 업데이트해 주세요.',
     damaged: '파일이 손상됐거나 일부만 저장됐어요.',
     unsafePath: '안전하지 않은 파일 경로가 들어 있어요.',

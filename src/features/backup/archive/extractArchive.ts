@@ -131,8 +131,9 @@ async function readChunks(
   onChunk: (chunk: Uint8Array) => void | Promise<void>,
 ): Promise<void> {
   const reader = body.getReader();
-  for (let chunk = await readNextValue(reader); chunk; chunk = await readNextValue(reader))
+  for (let chunk = await readNextValue(reader); chunk; chunk = await readNextValue(reader)) {
     await onChunk(chunk);
+  }
 }
 
 /** Converts a decoding error to a `BackupError`, which keeps it distinct from a failed write. */
