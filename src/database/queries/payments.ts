@@ -10,7 +10,7 @@ import { jobs, payments, receipts, scheduleItems, tags } from '../schema';
 import { convertRowToJobSummary, jobSummaryColumns } from './jobSummaries';
 import { isColumnInRange, isPaymentUnpaid, isScheduleItemInRange } from './sqlExpressions';
 
-const estimateDateOrder = sql`${scheduleItems.endDate} nulls last, ${jobs.createdAt}, ${payments.sortOrder}`;
+const estimateDateOrder = sql`${scheduleItems.endDate} nulls last, ${jobs.createdAt}, ${jobs}.rowid, ${payments.sortOrder}`;
 
 export function listUnpaidPayments(database: Database): PaymentEntry[] {
   return listPaymentEntries(database, isPaymentUnpaid);

@@ -1,9 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useLocalization } from '../../i18n/useLocalization';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
-import { Text } from '../../ui/Text';
+import { Text, type TextColor } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/tokens';
 
 interface AmountCardProps {
   label: string;
@@ -29,6 +31,16 @@ export function AmountCard({ label, badge, footer, children }: PropsWithChildren
       {footer ? <Divider /> : null}
       {footer}
     </Card>
+  );
+}
+
+/** A read-only amount at the size of `AmountInput`. */
+export function LargeAmount({ amount, color }: { amount: number; color?: TextColor }) {
+  const { formatAmount } = useLocalization();
+  return (
+    <Text variant="amount" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      {formatAmount(amount)}
+    </Text>
   );
 }
 

@@ -1,8 +1,7 @@
 import { MissingPaymentPanel } from './MissingPaymentPanel';
 import { PaymentEditor } from './PaymentEditor';
-import type { PaymentEntry } from '../../domain/entries';
-import { getJobClient, getJobColor, type Job } from '../../domain/job';
-import { getPaymentBalance } from '../../domain/payment';
+import type { Job } from '../../domain/job';
+import { createPaymentEntry } from '../../domain/paymentEntry';
 import { applyPaymentChange, type PaymentChange } from '../../domain/receipts';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useServices } from '../../services/services';
@@ -24,16 +23,8 @@ export function DraftPaymentPanel({ job, paymentId, onChange, onClose }: DraftPa
   const payment = job.payments.find(({ id }) => id === paymentId);
   if (!payment) return <MissingPaymentPanel onClose={onClose} />;
 
-  const entry: PaymentEntry = {
-    ...payment,
-    ...getPaymentBalance(payment, job.status),
-    job: {
-      ...job,
-      title: job.title.trim() || t('common.scheduleTypes.payment'),
-      color: getJobColor(job, tag),
-      client: getJobClient(job, tag),
-    },
-  };
+  const title = job.title.trim() || t('common.scheduleTypes.payment');
+  const entry = createPaymentEntry({ ...job, title }, payment, tag);
 
   function applyChange(change: PaymentChange) {
     onChange(applyPaymentChange(job, paymentId, change));

@@ -40,7 +40,6 @@ export function PaymentEditor({ payment, links = [], onMarkReceived, onChange, o
         payment={payment}
         title={t(receipt ? `payments.form.${kind}.editTitle` : 'payments.form.newRefundTitle')}
         subtitle={payment.job.title}
-        submitButton={{ label: t('common.save') }}
         onSubmit={onChange}
         onRemove={receipt && (() => onChange({ kind: 'removeReceipt', receiptId: receipt.id }))}
         onBack={() => setFormTarget(null)}

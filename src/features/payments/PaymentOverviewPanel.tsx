@@ -1,7 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren } from 'react';
 
-import { AmountCard } from './AmountCard';
+import { AmountCard, LargeAmount } from './AmountCard';
 import { PaymentStatusBadge } from './PaymentStatusBadge';
 import { ReceiptFormPanel } from './ReceiptFormPanel';
 import type { PaymentEntry } from '../../domain/entries';
@@ -11,8 +10,6 @@ import { joinDetails } from '../../i18n/joinDetails';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useStoreState } from '../../store/useStore';
 import { SheetPanel } from '../../ui/sheet/SheetPanel';
-import { Text } from '../../ui/Text';
-import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/tokens';
 
 interface PaymentOverviewPanelProps {
   payment: PaymentEntry;
@@ -27,7 +24,7 @@ export function PaymentOverviewPanel({
   onBack,
   children,
 }: PropsWithChildren<PaymentOverviewPanelProps>) {
-  const { t, formatAmount, formatPayday } = useLocalization();
+  const { t, formatPayday } = useLocalization();
   const { currentDate } = useStoreState();
   const state = getPaymentState(payment, currentDate);
   const headerProps = {
@@ -45,7 +42,6 @@ export function PaymentOverviewPanel({
         kind="receipt"
         payment={payment}
         badge={badge}
-        submitButton={{ label: t('payments.markReceived'), icon: Check }}
         onSubmit={onMarkReceived}
       >
         {children}
@@ -56,9 +52,7 @@ export function PaymentOverviewPanel({
   return (
     <SheetPanel {...headerProps}>
       <AmountCard label={t('payments.form.receipt.amount')} badge={badge}>
-        <Text variant="amount" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {formatAmount(sumReceipts(payment.receipts))}
-        </Text>
+        <LargeAmount amount={sumReceipts(payment.receipts)} />
       </AmountCard>
       {children}
     </SheetPanel>

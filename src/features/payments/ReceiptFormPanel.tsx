@@ -1,18 +1,17 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { DifferenceOptions } from './DifferenceOptions';
+import { MarkReceivedButton } from './MarkReceivedButton';
 import { ReceiptDatePanel } from './ReceiptDatePanel';
 import { ReceiptFields } from './ReceiptFields';
 import { useReceiptForm, type ReceiptFormOptions } from './useReceiptForm';
 import { useLocalization } from '../../i18n/useLocalization';
-import { Button, type ButtonProps } from '../../ui/Button';
+import { FormActions } from '../../ui/form/FormActions';
 import { SheetPanel } from '../../ui/sheet/SheetPanel';
 
 interface ReceiptFormPanelProps extends ReceiptFormOptions {
   title: string;
   subtitle: string;
-  submitButton: Pick<ButtonProps, 'label' | 'icon'>;
   /** Shown after the amount's label. */
   badge?: ReactNode;
   onRemove?: () => void;
@@ -23,7 +22,6 @@ interface ReceiptFormPanelProps extends ReceiptFormOptions {
 export function ReceiptFormPanel({
   title,
   subtitle,
-  submitButton,
   badge,
   onRemove,
   onBack,
@@ -45,18 +43,11 @@ export function ReceiptFormPanel({
     );
   }
 
-  const footer = (
-    <View style={styles.footer}>
-      {onRemove && (
-        <Button
-          label={t('payments.form.remove')}
-          variant="destructive"
-          style={styles.button}
-          onPress={onRemove}
-        />
-      )}
-      <Button {...submitButton} style={styles.button} onPress={form.submitForm} />
-    </View>
+  const isNewReceipt = formOptions.kind === 'receipt' && !formOptions.receipt;
+  const footer = isNewReceipt ? (
+    <MarkReceivedButton paymentCount={1} onPress={form.submitForm} />
+  ) : (
+    <FormActions onSave={form.submitForm} onDelete={onRemove} />
   );
 
   return (
@@ -78,8 +69,3 @@ export function ReceiptFormPanel({
     </SheetPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1 },
-});

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
+import { LargeAmount } from './AmountCard';
 import { sumSavedReceipts, usePaymentUpdates } from './usePaymentUpdates';
 import type { PaymentUpdate } from '../../database/commands/receipts';
 import { useLocalization } from '../../i18n/useLocalization';
@@ -10,7 +11,7 @@ import { CatImage } from '../../ui/CatImage';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
-import { MAX_COMPACT_FONT_SCALE, RADII, SCREEN_MARGIN } from '../../ui/theme/tokens';
+import { RADII, SCREEN_MARGIN } from '../../ui/theme/tokens';
 
 const DISPLAY_DURATION_MS = 850;
 
@@ -43,7 +44,7 @@ interface ReceivedConfirmationProps {
 /** Replaces a form after its receipts are stored. It plays a short animation, calls `onFinish` and offers Undo. */
 export function ReceivedConfirmation({ updates, onFinish }: ReceivedConfirmationProps) {
   const styles = useStyles();
-  const { t, formatAmount } = useLocalization();
+  const { t } = useLocalization();
   const { showReceivedToast } = usePaymentUpdates();
   const isAnimated = !useReducedMotion();
 
@@ -67,9 +68,7 @@ export function ReceivedConfirmation({ updates, onFinish }: ReceivedConfirmation
           <Icon icon={Check} color="inverse" />
         </Animated.View>
       </View>
-      <Text variant="amount" color="received" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-        {formatAmount(sumSavedReceipts(updates))}
-      </Text>
+      <LargeAmount amount={sumSavedReceipts(updates)} color="received" />
       <Text role="heading" variant="subheading" align="center">
         {updates.length === 1
           ? t('payments.confirmation')

@@ -1,1 +1,35 @@
-export const deposits = {};
+export const deposits = {
+  title: 'Match a deposit',
+  amount: 'Deposit amount',
+  sender: 'From {{senderName}}',
+  message: 'Bank message',
+  messagePlaceholder: 'Paste your bank’s deposit text or alert here',
+  paste: 'Paste bank message',
+  intro: 'Which jobs did it pay for?',
+  introHint: 'Paste the message or type the amount, and I’ll find them. The message isn’t saved.',
+  errors: {
+    emptyClipboard: 'Nothing to paste. Copy the bank’s message first, or type the amount above.',
+    withdrawal: 'That’s a withdrawal. Paste a deposit message, or type the amount above.',
+    unreadable: 'Couldn’t find one deposit in that text. Type the amount above.',
+  },
+  alreadyRecorded: 'You already recorded this amount on this date. Check it isn’t the same deposit.',
+  match: {
+    best: 'Adds up exactly',
+    others: 'Other matches',
+    paymentCount_one: '{{count}} payment',
+    paymentCount_other: '{{count}} payments',
+    sameSender: 'Same name',
+    otherSender: 'Different name',
+    correctRate: 'It matches at {{rate}} withholding, so the rate will be corrected.',
+    removeWithholding: 'It matches with no withholding, so withholding will be removed.',
+  },
+  noMatch: 'Nothing adds up to {{amount}}',
+  noMatchHint: 'It may be a part payment. You can choose the payments yourself.',
+  manual: {
+    start: 'Choose payments myself',
+    title: 'Choose the payments it covers',
+    shortfall: '{{amount}} will still be owed.',
+    showMatches: 'Show exact matches',
+  },
+  nothingOwed: 'No payments are waiting for a deposit',
+};

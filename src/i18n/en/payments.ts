@@ -1,5 +1,8 @@
 export const payments = {
   markReceived: 'Mark received',
+  markSeveralReceived: 'Mark {{paymentCount}} received',
+  total: 'Total',
+  batchTitle: 'Did these all arrive?',
   remind: 'Remind',
   actionOnJob: '{{action}}: {{title}}',
   status: {
@@ -14,7 +17,6 @@ export const payments = {
     newRefundTitle: 'Record a refund',
     refundHint: 'A refund lowers that month’s received total. It doesn’t become money owed.',
     today: 'Today, {{date}}',
-    remove: 'Remove',
   },
   errors: {
     amountZero: 'Enter an amount above 0.',

@@ -2,6 +2,9 @@ import type { payments as english } from '../en/payments';
 
 export const payments: typeof english = {
   markReceived: '입금 확인',
+  markSeveralReceived: '{{paymentCount}}건 입금 확인',
+  total: '합계',
+  batchTitle: '모두 입금됐나요?',
   remind: '입금 요청',
   actionOnJob: '{{title}} {{action}}',
   status: {
@@ -16,7 +19,6 @@ export const payments: typeof english = {
     newRefundTitle: '얼마를 돌려줬나요?',
     refundHint: '돌려준 달의 받은 돈에서 빠져요. 받을 돈으로 다시 잡히지는 않아요.',
     today: '오늘, {{date}}',
-    remove: '내역 삭제',
   },
   errors: {
     amountZero: '0원보다 큰 금액을 입력해 주세요.',

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Send from 'lucide-react-native/icons/send';
+import { StyleSheet, View } from 'react-native';
+
+import type { PaymentEntry } from '../../domain/entries';
+import { useLocalization } from '../../i18n/useLocalization';
+import { Button } from '../../ui/Button';
+
+export function OverdueActions({
+  payment,
+  onMarkReceived,
+}: {
+  payment: PaymentEntry;
+  onMarkReceived: () => void;
+}) {
+  const { t } = useLocalization();
+  const { title } = payment.job;
+  return (
+    <View style={styles.row}>
+      <Button
+        label={t('payments.remind')}
+        accessibilityLabel={t('payments.actionOnJob', { action: t('payments.remind'), title })}
+        icon={Send}
+        variant="secondary"
+        size="small"
+        style={styles.button}
+        onPress={() => router.navigate({ pathname: '/remind', params: { paymentId: payment.id } })}
+      />
+      <Button
+        label={t('payments.markReceived')}
+        accessibilityLabel={t('payments.actionOnJob', { action: t('payments.markReceived'), title })}
+        icon={Check}
+        size="small"
+        style={styles.button}
+        onPress={onMarkReceived}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The left padding aligns the buttons with the title, after the avatar.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingBottom: 14, paddingLeft: 52 },
+  button: { flexGrow: 1 },
+});
