@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { fitRoomScale } from './scene/fitRoomScale';
 import { ROOM_HEIGHT, ROOM_WIDTH, type Point } from '../../domain/room/roomGeometry';
@@ -24,7 +25,7 @@ export interface RoomViewport {
 
 /** Divides the window between the room and the panel, with no measuring, so that the first frame is final. */
 export function useRoomViewport(): RoomViewport {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const headerBottom = insets.top + ROOM_HEADER_HEIGHT;
   const maxHeight = height - headerBottom - insets.bottom - MIN_PANEL_HEIGHT;

@@ -31,7 +31,6 @@ export function InventoryTile({
   const { t, language } = useLocalization();
   const name = getProp(propId).name[language];
   const gesture = useDragGesture(dragController, () => dragController.startInventoryDrag(propId), {
-    testID: `inventory-drag-${propId}`,
     activeOffsetY: -6,
     failOffsetX: [-24, 24],
   });

@@ -15,8 +15,7 @@ export function useDragGesture(
     pointer.set({ x: event.absoluteX, y: event.absoluteY });
   }
 
-  return usePanGesture({
-    ...config,
+  const dragConfig: PanGestureConfig = {
     maxPointers: 1,
     onBegin: trackPointer,
     onActivate: (event) => {
@@ -29,5 +28,8 @@ export function useDragGesture(
       'worklet';
       scheduleOnRN(finishDrag, event.canceled ? null : pointer.get());
     },
-  });
+  };
+
+  // The Worklets Babel plugin rejects a spread in a gesture hook's argument.
+  return usePanGesture(Object.assign(dragConfig, config));
 }

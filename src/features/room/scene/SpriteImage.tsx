@@ -18,7 +18,7 @@ export function SpriteImage({ sprite, scale, anchor }: SpriteImageProps) {
     <Image
       aria-hidden
       source={sprite.source}
-      contentFit="fill"
+      contentFit="fill" loading="eager"
       style={getSpriteLayout(sprite, scale, anchor)}
     />
   );

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DeleteDrawingButton } from './DeleteDrawingButton';
 import { PaintCanvas } from './PaintCanvas';
@@ -32,7 +32,7 @@ export function WallpaperScreen() {
   const { wallpaper, placedProps } = useQuery(getRoom);
   const painter = useWallpaperPainter(wallpaper);
   const closeWithoutConfirmation = useDiscardConfirmation(!painter.isSaved);
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const sharedHeight = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
   const cellSize = Math.floor(
