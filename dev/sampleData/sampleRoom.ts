@@ -33,10 +33,16 @@ const DAYS_BETWEEN_PURCHASES = 4;
 export function insertSampleRoom(context: CommandContext): void {
   const { database, now } = context;
   const getPastContext = (dayCount: number) => ({ ...context, now: now.minus({ days: dayCount }) });
-  const purchases = [...STORED_PROP_IDS, ...PLACED_PROPS.map(({ propId }) => propId)].map(getProp).filter(({ isStarter }) => !isStarter);
+  const purchases = [...STORED_PROP_IDS, ...PLACED_PROPS.map(({ propId }) => propId)]
+    .map(getProp)
+    .filter(({ isStarter }) => !isStarter);
   const requiredBalance = sumBy(purchases, ({ price }) => price) + MIN_FINAL_BALANCE;
 
-  for (let dayCount = 1; getJellyStatus(database, getKoreaDate(now)).balance < requiredBalance; dayCount += 1) {
+  for (
+    let dayCount = 1;
+    getJellyStatus(database, getKoreaDate(now)).balance < requiredBalance;
+    dayCount += 1
+  ) {
     recordVisit(getPastContext(dayCount));
   }
   purchases.forEach(({ id }, index) => purchaseProp(getPastContext(1 + index * DAYS_BETWEEN_PURCHASES), id));

@@ -20,14 +20,19 @@ export function isCatAsleep({ hour }: { hour: number }): boolean {
   return hour >= SLEEP_START_HOUR || hour < SLEEP_END_HOUR;
 }
 
-/** Returns the free cell nearest to `preferredCell`. */
+/** The cat sleeps on the cushion, which is the only floor prop that it can step on. */
+export function findCushion(placedProps: PlacedProp[]): PlacedProp | undefined {
+  return placedProps.find(({ propId }) => propId === 'cushion');
+}
+
+/** Returns the walkable cell nearest to `preferredCell`. */
 export function findCatCell(placedProps: PlacedProp[], preferredCell = DEFAULT_CAT_CELL): Cell {
-  return minBy(listFreeCells(placedProps), (cell) => getDistance(cell, preferredCell)) ?? preferredCell;
+  return minBy(listWalkableCells(placedProps), (cell) => getDistance(cell, preferredCell)) ?? preferredCell;
 }
 
 /** Returns a shortest route around the furniture to each reachable cell, by breadth-first search. */
 export function listCatRoutes(placedProps: PlacedProp[], startCell: Cell): CatRoute[] {
-  const unvisitedCells = listFreeCells(placedProps).filter((cell) => getDistance(cell, startCell) > 0);
+  const unvisitedCells = listWalkableCells(placedProps).filter((cell) => getDistance(cell, startCell) > 0);
   const routes: CatRoute[] = [[startCell]];
   for (const route of routes) {
     const neighbors = remove(unvisitedCells, (cell) => getDistance(cell, getDestination(route)) === 1);
@@ -43,7 +48,7 @@ export function findCatRoute(placedProps: PlacedProp[], startCell: Cell, targetC
 }
 
 export function isRouteFree(placedProps: PlacedProp[], route: CatRoute): boolean {
-  const freeCells = listFreeCells(placedProps);
+  const freeCells = listWalkableCells(placedProps);
   return route.every(({ x, y }) => freeCells.some((cell) => cell.x === x && cell.y === y));
 }
 
@@ -55,6 +60,11 @@ export function getCatArea([cell, nextCell = cell]: CatRoute): CellArea {
     width: Math.abs(nextCell.x - cell.x) + 1,
     depth: Math.abs(nextCell.y - cell.y) + 1,
   };
+}
+
+function listWalkableCells(placedProps: PlacedProp[]): Cell[] {
+  const cushion = findCushion(placedProps);
+  return listFreeCells(placedProps.filter((placedProp) => placedProp !== cushion));
 }
 
 function getDestination(route: CatRoute): Cell {

@@ -77,8 +77,9 @@ export function isPlacementValid(placedProps: PlacedProp[], candidate: PlacedPro
   const area = getPropArea(candidate);
   const otherProps = placedProps.filter(({ propId }) => propId !== candidate.propId);
   const otherAreas = listSurfaceAreas(otherProps, surface);
-  if (!isInsideRoom(candidate) || otherAreas.some((otherArea) => doAreasOverlap(area, otherArea)))
+  if (!isInsideRoom(candidate) || otherAreas.some((otherArea) => doAreasOverlap(area, otherArea))) {
     return false;
+  }
   const coveredCellCount = sumBy([area, ...otherAreas], ({ width, depth }) => width * depth);
   return surface !== 'floor' || coveredCellCount < GRID_CELLS.length;
 }
@@ -99,6 +100,6 @@ export function isAreaBehind(first: CellArea, second: CellArea): boolean {
   return first.x < second.x + second.width && first.y < second.y + second.depth;
 }
 
-function doAreasOverlap(first: CellArea, second: CellArea): boolean {
+export function doAreasOverlap(first: CellArea, second: CellArea): boolean {
   return isAreaBehind(first, second) && isAreaBehind(second, first);
 }

@@ -2,6 +2,7 @@ import { partition, sortBy } from 'es-toolkit';
 
 import { findCatCell } from './cat';
 import {
+  doAreasOverlap,
   getCellArea,
   getPropArea,
   getSurface,
@@ -35,10 +36,17 @@ function createPropObject(placedProp: PlacedProp): RoomObject {
   return { kind: 'prop', area: getPropArea(placedProp), placedProp };
 }
 
+/** The cat is on top of a prop whose cell it shares. */
+function isDrawnBefore(first: RoomObject, second: RoomObject): boolean {
+  return doAreasOverlap(first.area, second.area)
+    ? second.kind === 'cat'
+    : isAreaBehind(first.area, second.area);
+}
+
 /** A topological sort, because no numeric key orders multi-cell footprints correctly. */
 function sortByDepth(objects: RoomObject[]): RoomObject[] {
   const [frontObjects, backObjects] = partition(objects, (object) =>
-    objects.some((other) => other !== object && isAreaBehind(other.area, object.area)),
+    objects.some((other) => other !== object && isDrawnBefore(other, object)),
   );
   return backObjects.length === 0 ? frontObjects : [...backObjects, ...sortByDepth(frontObjects)];
 }

@@ -9,10 +9,11 @@ import { Anchor } from './scene/Anchor';
 import { FloorGrid } from './scene/FloorGrid';
 import { Particles } from './scene/Particles';
 import { PlacementOutline } from './scene/PlacementOutline';
-import { findPropAt, getCellAt, getSpriteCenter } from './scene/propGeometry';
+import { findPropAt, getCellAt, getSpriteCenter, listOccludingProps } from './scene/propGeometry';
 import { RoomScene } from './scene/RoomScene';
 import { SelectionPointer } from './scene/SelectionPointer';
 import type { RoomEditor } from './useRoomEditor';
+import type { PropId } from '../../domain/room/propCatalog';
 import type { Point } from '../../domain/room/roomGeometry';
 
 /** The interactive room. `children` are drawn in front of it, in its coordinates. */
@@ -39,7 +40,7 @@ export function RoomStage({ editor, children }: PropsWithChildren<{ editor: Room
         pixels={room.wallpaper.pixels}
         placedProps={visibleProps}
         scale={scale}
-        dimmedPropId={dragController.drag?.propId}
+        dimmedPropIds={listDimmedPropIds(editor)}
         catArea={cat.area}
         cat={<CatSprite cat={cat} catName={room.catName} scale={scale} isTouchable={!isArranging} />}
         floorOverlay={
@@ -61,6 +62,12 @@ export function RoomStage({ editor, children }: PropsWithChildren<{ editor: Room
       {children}
     </View>
   );
+}
+
+/** Lists the prop that is being dragged, or the props that would hide the highlighted one. */
+function listDimmedPropIds({ dragController, visibleProps, highlightedProp }: RoomEditor): PropId[] {
+  if (dragController.drag) return [dragController.drag.propId];
+  return highlightedProp ? listOccludingProps(visibleProps, highlightedProp).map(({ propId }) => propId) : [];
 }
 
 const styles = StyleSheet.create({

@@ -24,7 +24,8 @@ export function Tile({ title, image, footer, cornerIcon, isSelected, style, ...t
       {image}
       <Text
         variant="chip"
-        numberOfLines={1}
+        align="center"
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.title}
       >
@@ -44,15 +45,15 @@ const useStyles = createThemedStyles((colors) => ({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: 6,
-    paddingHorizontal: 3,
+    paddingTop: 4,
+    paddingHorizontal: 2,
     borderWidth: 1.5,
     borderColor: colors.border,
     borderRadius: RADII.button,
     backgroundColor: colors.surface,
   },
   selectedTile: { borderColor: colors.jellyBar, backgroundColor: colors.tones.jelly.fill },
-  title: { marginTop: 4, fontSize: 12 },
+  title: { marginVertical: 3 },
   cornerIcon: {
     position: 'absolute',
     top: 5,

@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,8 +6,8 @@ import { ROOM_HEIGHT, ROOM_WIDTH, type Point } from '../../domain/room/roomGeome
 
 export const ROOM_HEADER_HEIGHT = 74;
 const MIN_PANEL_HEIGHT = 244;
+const MAX_PANEL_HEIGHT = 344;
 const MIN_ROOM_MARGIN = 6;
-const MAX_ROOM_MARGIN = 22;
 
 /** In points from the top left of the window, which is where gestures report `absoluteX` and `absoluteY` from. */
 export interface RoomViewport {
@@ -28,11 +27,15 @@ export function useRoomViewport(): RoomViewport {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const headerBottom = insets.top + ROOM_HEADER_HEIGHT;
-  const maxHeight = height - headerBottom - insets.bottom - MIN_PANEL_HEIGHT;
+  const sharedHeight = height - headerBottom - insets.bottom;
+  const maxHeight = sharedHeight - MIN_PANEL_HEIGHT;
   const scale = fitRoomScale(
     Math.min((width - 2 * MIN_ROOM_MARGIN) / ROOM_WIDTH, (maxHeight - 2 * MIN_ROOM_MARGIN) / ROOM_HEIGHT),
   );
-  const roomMargin = clamp((maxHeight - ROOM_HEIGHT * scale) / 6, MIN_ROOM_MARGIN, MAX_ROOM_MARGIN);
+  const roomMargin = Math.max(
+    MIN_ROOM_MARGIN,
+    Math.floor((sharedHeight - MAX_PANEL_HEIGHT - ROOM_HEIGHT * scale) / 2),
+  );
   const panelTop = headerBottom + ROOM_HEIGHT * scale + 2 * roomMargin;
   return {
     scale,

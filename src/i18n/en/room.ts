@@ -31,6 +31,7 @@ export const room = {
     capReached: 'That’s all for today. The day resets at midnight, Korea time.',
     howToEarn: 'How to earn',
     history: 'History',
+    noHistory: 'The jelly you earn will show up here',
     reasons: {
       dailyOpen: 'Daily visit',
       itemDone: 'Schedule item done',

@@ -33,6 +33,7 @@ export const room: typeof english = {
     capReached: '오늘 젤리를 다 모았어요. 한국 시간 자정에 새로 시작해요.',
     howToEarn: '모으는 방법',
     history: '내역',
+    noHistory: '젤리를 모으면 여기에 보여요',
     reasons: {
       dailyOpen: '출석',
       itemDone: '일정 완료',

@@ -35,7 +35,7 @@ export function ArrangePanel({ room, selectedPropId, actions, dragController, he
   return (
     <>
       <View style={styles.toolbar}>
-        {selectedProp && !isDraggingFromRoom ? (
+        {selectedProp && !dragController.drag ? (
           <PlacementToolbar
             placedProps={room.placedProps}
             selectedProp={selectedProp}

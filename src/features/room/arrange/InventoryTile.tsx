@@ -42,7 +42,7 @@ export function InventoryTile({
         accessibilityHint={placedProp ? undefined : t('room.arrange.placeHint')}
         aria-selected={isSelected}
         title={name}
-        image={<SpriteThumbnail sprite={getPropSprite(propId, 0)} width={68} height={54} />}
+        image={<SpriteThumbnail sprite={getPropSprite(propId, 0)} width={68} height={50} />}
         cornerIcon={placedProp && Check}
         isSelected={isSelected}
         style={STRIP_TILE_SIZE}

@@ -59,8 +59,9 @@ export function useDragController(
     const target = finishedDrag.targets[findTargetIndex(finishedDrag, viewport, windowPoint)];
     if (target?.isValid) savePlacement(target.placedProp);
     else if (target) rejectPlacement('blocked');
-    else if (finishedDrag.source === 'room' && windowPoint.y > viewport.panelTop)
+    else if (finishedDrag.source === 'room' && windowPoint.y > viewport.panelTop) {
       storeProp(finishedDrag.propId);
+    }
   }
 
   return { drag, pointer, startInventoryDrag, startRoomDrag, finishDrag };

@@ -15,8 +15,8 @@ const MIN_REST_MS = 4000;
 const MAX_REST_MS = 9000;
 
 /** Walks the cat one cell at a time to random free cells while `canWalk`. It steps aside for a new prop. */
-export function useCatRoute(placedProps: PlacedProp[], canWalk: boolean) {
-  const [storedRoute, setRoute] = useState<CatRoute>(() => [findCatCell(placedProps)]);
+export function useCatRoute(placedProps: PlacedProp[], canWalk: boolean, initialCell?: Cell) {
+  const [storedRoute, setRoute] = useState<CatRoute>(() => [findCatCell(placedProps, initialCell)]);
   const route = useMemo<CatRoute>(() => {
     const [cell, nextCell = cell] = storedRoute;
     return canWalk && isRouteFree(placedProps, storedRoute)

@@ -1,7 +1,7 @@
 import { CAT_CLIPS } from './catClips';
 import { useCatReaction } from './useCatReaction';
 import { useCatRoute } from './useCatRoute';
-import { getCatArea, isCatAsleep, type CatRoute } from '../../../domain/room/cat';
+import { findCushion, getCatArea, isCatAsleep, type CatRoute } from '../../../domain/room/cat';
 import type { PlacedProp } from '../../../domain/room/placement';
 import { projectCell } from '../../../domain/room/roomGeometry';
 import type { AnimationClip } from '../scene/SpriteAnimation';
@@ -10,20 +10,24 @@ import { useIsMotionEnabled } from '../useIsMotionEnabled';
 
 export type RoomCat = ReturnType<typeof useRoomCat>;
 
+/** In art pixels. */
+const CUSHION_HEIGHT = 4;
+
 /** The cat stays where it is while `isPaused`. */
 export function useRoomCat(placedProps: PlacedProp[], isPaused: boolean) {
   const isAsleep = useClockValue(isCatAsleep);
   const isMotionEnabled = useIsMotionEnabled();
   const { reaction, reactToTap } = useCatReaction(isAsleep);
-  const { route, walkTo, stopWalking } = useCatRoute(
-    placedProps,
-    isMotionEnabled && !isPaused && !isAsleep && !reaction,
-  );
+  const canWalk = isMotionEnabled && !isPaused && !isAsleep && !reaction;
+  const cushion = findCushion(placedProps);
+  const { route, walkTo, stopWalking } = useCatRoute(placedProps, canWalk, isAsleep ? cushion : undefined);
   const [cell, nextCell = cell] = route;
+  const { x, y } = projectCell(nextCell.x + 0.5, nextCell.y + 0.5);
+  const isOnCushion = cushion?.x === nextCell.x && cushion.y === nextCell.y;
 
   return {
     /** The floor point that the cat is at or is stepping to, in art pixels. */
-    point: projectCell(nextCell.x + 0.5, nextCell.y + 0.5),
+    point: { x, y: isOnCushion ? y - CUSHION_HEIGHT : y },
     area: getCatArea(route),
     clip: reaction?.clip ?? getMovementClip(route, isAsleep),
     isMirrored: nextCell.x !== cell.x,

@@ -22,14 +22,16 @@ export function VisitingGhost({ status, scale }: { status: GhostStatus; scale: n
   }, [caughtAppearanceNumber]);
 
   function catchAppearance(appearanceNumber: number): void {
-    if (!executeCommand(catchGhost, appearanceNumber, { message: t('room.ghost.caught') }).isCommitted)
+    if (!executeCommand(catchGhost, appearanceNumber, { message: t('room.ghost.caught') }).isCommitted) {
       return;
+    }
     haptics.playSuccess();
     setCaughtAppearanceNumber(appearanceNumber);
   }
 
-  if (caughtAppearanceNumber !== null)
+  if (caughtAppearanceNumber !== null) {
     return <CaughtGhost appearanceNumber={caughtAppearanceNumber} scale={scale} />;
+  }
   if (status.kind !== 'visiting') return null;
   return (
     <FloatingGhost

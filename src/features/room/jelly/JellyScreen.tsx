@@ -11,6 +11,7 @@ import { joinDetails } from '../../../i18n/joinDetails';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useQuery } from '../../../store/useQuery';
 import { useStoreState } from '../../../store/useStore';
+import { EmptyState } from '../../../ui/EmptyState';
 import { ListCardCell } from '../../../ui/ListCardCell';
 import { Screen } from '../../../ui/screen/Screen';
 import { StackHeader } from '../../../ui/screen/StackHeader';
@@ -29,8 +30,13 @@ export function JellyScreen() {
       <FlashList
         data={entries}
         keyExtractor={({ id }) => String(id)}
-        renderItem={({ item, index }) => (<ListCardCell isFirst={index === 0} isLast={index === entries.length - 1}><JellyEntryRow entry={item} /></ListCardCell>)}
+        renderItem={({ item, index }) => (
+          <ListCardCell isFirst={index === 0} isLast={index === entries.length - 1}>
+            <JellyEntryRow entry={item} />
+          </ListCardCell>
+        )}
         ListHeaderComponent={JellySummary}
+        ListEmptyComponent={<EmptyState title={t('room.jelly.noHistory')} />}
         contentContainerStyle={{
           paddingHorizontal: SCREEN_MARGIN,
           paddingBottom: SCREEN_MARGIN + bottomInset,

@@ -59,7 +59,7 @@ export function JellySummary() {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: 12 },
+  summary: { gap: 12, paddingBottom: 8 },
   card: { gap: 8 },
   balance: { flexDirection: 'row', alignItems: 'center', gap: 10 },
 });

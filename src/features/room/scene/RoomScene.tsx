@@ -19,7 +19,7 @@ interface RoomSceneProps {
   catArea: CellArea;
   /** Drawn over the rugs and under the furniture. */
   floorOverlay?: ReactNode;
-  dimmedPropId?: PropId;
+  dimmedPropIds?: PropId[];
 }
 
 export function RoomScene({
@@ -29,7 +29,7 @@ export function RoomScene({
   cat,
   catArea,
   floorOverlay,
-  dimmedPropId,
+  dimmedPropIds = [],
 }: RoomSceneProps) {
   const floorObjects = listFloorObjects(placedProps, catArea);
   const catZIndex = floorObjects.findIndex(({ kind }) => kind === 'cat');
@@ -41,7 +41,7 @@ export function RoomScene({
       key={placedProp.propId}
       {...placedProp}
       scale={scale}
-      isDimmed={placedProp.propId === dimmedPropId}
+      isDimmed={dimmedPropIds.includes(placedProp.propId)}
     />
   );
 

@@ -18,7 +18,8 @@ export function SpriteImage({ sprite, scale, anchor }: SpriteImageProps) {
     <Image
       aria-hidden
       source={sprite.source}
-      contentFit="fill" loading="eager"
+      contentFit="fill"
+      loading="eager"
       style={getSpriteLayout(sprite, scale, anchor)}
     />
   );

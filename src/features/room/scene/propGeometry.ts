@@ -1,4 +1,4 @@
-import { inRange, minBy } from 'es-toolkit';
+import { inRange, minBy, takeRightWhile } from 'es-toolkit';
 
 import {
   getAreaCenter,
@@ -47,17 +47,24 @@ export function getDragHandle(placedProp: PlacedProp): Point {
 
 /** Returns the frontmost prop that is opaque at `point`, or else the nearest one within `TOUCH_RADIUS`. */
 export function findPropAt(placedProps: PlacedProp[], point: Point): PlacedProp | undefined {
-  const orderedProps = layOutRoom(placedProps).flatMap((object) =>
-    object.kind === 'prop' ? [object.placedProp] : [],
-  );
   const getTouchDistance = (placedProp: PlacedProp) => getDistance(getSpriteCenter(placedProp), point);
   return (
-    orderedProps.findLast((placedProp) => isOpaqueAt(placedProp, point)) ??
+    sortBackToFront(placedProps).findLast((placedProp) => isOpaqueAt(placedProp, point)) ??
     minBy(
       placedProps.filter((placedProp) => getTouchDistance(placedProp) <= TOUCH_RADIUS),
       getTouchDistance,
     )
   );
+}
+
+/** Lists the props that are drawn over the centre of `target`. */
+export function listOccludingProps(placedProps: PlacedProp[], target: PlacedProp): PlacedProp[] {
+  const frontProps = takeRightWhile(sortBackToFront(placedProps), ({ propId }) => propId !== target.propId);
+  return frontProps.filter((placedProp) => isOpaqueAt(placedProp, getSpriteCenter(target)));
+}
+
+function sortBackToFront(placedProps: PlacedProp[]): PlacedProp[] {
+  return layOutRoom(placedProps).flatMap((object) => (object.kind === 'prop' ? [object.placedProp] : []));
 }
 
 function isOpaqueAt({ propId, x, y, rotation }: PlacedProp, point: Point): boolean {

@@ -12,7 +12,8 @@ import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
-import { MAX_COMPACT_FONT_SCALE } from '../../../ui/theme/tokens';
+import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
+import { MAX_COMPACT_FONT_SCALE, RADII } from '../../../ui/theme/tokens';
 import { PanelFooter } from '../PanelFooter';
 import { getPropSprite } from '../sprites/sprites';
 import { SpriteThumbnail } from '../SpriteThumbnail';
@@ -26,6 +27,7 @@ interface OfferDetailsProps {
 
 /** The confirmation step of a purchase, shown while the room previews `prop`. */
 export function OfferDetails({ prop, onPurchase, onArrange, onClose }: OfferDetailsProps) {
+  const styles = useStyles();
   const localization = useLocalization();
   const offer = useOffer(prop);
   const { note, actionLabel } = describeOffer(localization, offer, prop.price, useStoreState().koreaDate);
@@ -39,7 +41,9 @@ export function OfferDetails({ prop, onPurchase, onArrange, onClose }: OfferDeta
   return (
     <View style={StyleSheet.absoluteFill}>
       <Card style={styles.card}>
-        <SpriteThumbnail sprite={getPropSprite(prop.id, 0)} width={92} height={92} maxScale={3} />
+        <View style={styles.picture}>
+          <SpriteThumbnail sprite={getPropSprite(prop.id, 0)} width={92} height={88} maxScale={3} />
+        </View>
         <View style={styles.texts}>
           <Text
             role="heading"
@@ -82,9 +86,16 @@ export function OfferDetails({ prop, onPurchase, onArrange, onClose }: OfferDeta
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 16, marginTop: 4, paddingVertical: 0 },
-  texts: { flex: 1, gap: 2 },
+const useStyles = createThemedStyles((colors) => ({
+  card: { flex: 1, flexDirection: 'row', gap: 14, marginTop: 6, padding: 5, paddingRight: 12 },
+  picture: {
+    width: '36%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.field,
+    backgroundColor: colors.roomBackground,
+  },
+  texts: { flex: 1, justifyContent: 'center', gap: 2 },
   name: { marginRight: 20 },
   closeButton: { position: 'absolute', top: 0, right: 0 },
-});
+}));

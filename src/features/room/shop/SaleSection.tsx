@@ -30,7 +30,11 @@ export function SaleSection({ sale, onSelect }: { sale: Sale; onSelect: (propId:
           <Badge label={t('room.shop.opensOn', { date: formatDate(sale.startDate, koreaDate) })} />
         )}
       </View>
-      <ShopGrid roomProps={ROOM_PROPS.filter(({ season }) => season === sale.season)} onSelect={onSelect} />
+      <ShopGrid
+        columnCount={4}
+        roomProps={ROOM_PROPS.filter(({ season }) => season === sale.season)}
+        onSelect={onSelect}
+      />
     </View>
   );
 }

@@ -44,6 +44,7 @@ export const ShopCatalog = memo(function ShopCatalog({ onSelect }: { onSelect: (
           ))
         ) : (
           <ShopGrid
+            columnCount={3}
             roomProps={ROOM_PROPS.filter(({ category, season }) => category === selectedCategory && !season)}
             onSelect={onSelect}
           />

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { chunk, sortBy } from 'es-toolkit';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,16 +14,21 @@ const CELL_PADDING = 4;
 
 interface ShopGridProps {
   roomProps: RoomProp[];
+  columnCount: number;
   onSelect: (propId: PropId) => void;
 }
 
 /** Cheapest first, with the free starters last. */
-export function ShopGrid({ roomProps, onSelect }: ShopGridProps) {
+export function ShopGrid({ roomProps, columnCount, onSelect }: ShopGridProps) {
   return (
     <View style={styles.grid}>
-      {sortBy(roomProps, ['isStarter', 'price']).map((prop) => (
-        <View key={prop.id} style={styles.cell}>
-          <ShopTile prop={prop} onPress={() => onSelect(prop.id)} />
+      {chunk(sortBy(roomProps, ['isStarter', 'price']), columnCount).map((rowProps, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {rowProps.map((prop) => (
+            <View key={prop.id} style={{ width: `${100 / columnCount}%`, padding: CELL_PADDING }}>
+              <ShopTile prop={prop} onPress={() => onSelect(prop.id)} />
+            </View>
+          ))}
         </View>
       ))}
     </View>
@@ -41,8 +46,9 @@ function ShopTile({ prop, onPress }: { prop: RoomProp; onPress: () => void }) {
     <Tile
       label={`${prop.name[language]}, ${status}`}
       title={prop.name[language]}
-      image={<SpriteThumbnail sprite={getPropSprite(prop.id, 0)} width={80} height={58} />}
+      image={<SpriteThumbnail sprite={getPropSprite(prop.id, 0)} width={64} height={56} />}
       footer={<PriceTag price={prop.price} isOwned={kind === 'owned'} />}
+      style={styles.tile}
       cornerIcon={kind === 'notOnSale' ? Lock : undefined}
       onPress={onPress}
     />
@@ -50,6 +56,7 @@ function ShopTile({ prop, onPress }: { prop: RoomProp; onPress: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
-  cell: { width: '33.33%', padding: CELL_PADDING },
+  grid: { margin: -CELL_PADDING },
+  row: { flexDirection: 'row' },
+  tile: { flexGrow: 1, justifyContent: 'space-between', paddingTop: 10, paddingBottom: 8 },
 });
