@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import './preview/preview.css';
 
 import { registerRootComponent } from 'expo';
 import { Suspense } from 'react';
@@ -11,4 +10,9 @@ import { consumePreviewOptions } from './preview/previewOptions';
 const options = consumePreviewOptions();
 const preview = loadFonts().then(() => createPreview(options));
 
-registerRootComponent(() => <Suspense>{preview}</Suspense>);
+registerRootComponent(() => (
+  <Suspense>
+    <link rel="stylesheet" href="/preview.css" precedence="default" />
+    {preview}
+  </Suspense>
+));

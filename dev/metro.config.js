@@ -4,7 +4,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Metro watches the workspaces only, and the app's source is in the root package.
+// Metro watches only this directory by default, and the app's source is outside it.
 config.watchFolders.push(path.resolve(__dirname, '../src'), path.resolve(__dirname, '../assets'));
 
 module.exports = config;

@@ -6,5 +6,3 @@ declare module '*.otf' {
   const assetId: number;
   export default assetId;
 }
-
-declare module '*.css';

@@ -42,7 +42,7 @@ export function defineScreenshots(
         page,
         openApp: (path, options) => app.open(path, { ...deviceOptions, ...options }),
         async captureState(stateName) {
-          await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+          await waitForImages(page);
           await page.screenshot({
             path: `screenshots/${variantName}/${groupName}-${stateName}.png`,
             animations: 'disabled',
@@ -51,4 +51,12 @@ export function defineScreenshots(
       });
     });
   }
+}
+
+async function waitForImages(page: Page) {
+  await page.waitForFunction(() => {
+    // A lazy image that is hidden or off screen would never load.
+    for (const image of document.images) image.loading = 'eager';
+    return [...document.images].every((image) => image.complete);
+  });
 }

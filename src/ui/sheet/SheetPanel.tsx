@@ -9,8 +9,9 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../theme/tokens';
 
-/** The height of the drag handle and of the gap above the sheet. */
-const SHEET_TOP_INSET = 56;
+/** The share of the window that a sheet can cover, so that the backdrop stays within reach. */
+const MAX_HEIGHT_RATIO = 0.85;
+const DRAG_HANDLE_HEIGHT = 32;
 
 interface SheetPanelProps {
   title: string;
@@ -36,7 +37,8 @@ export function SheetPanel({
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const insets = useSafeAreaInsets();
-  const maxHeight = windowHeight - insets.top - Math.max(insets.bottom, keyboardHeight) - SHEET_TOP_INSET;
+  const maxHeight =
+    windowHeight * MAX_HEIGHT_RATIO - DRAG_HANDLE_HEIGHT - Math.max(insets.bottom, keyboardHeight);
 
   return (
     <View style={[styles.panel, { maxHeight }]}>

@@ -7,6 +7,9 @@ input,
 textarea {
   outline: none;
 }
+textarea {
+  field-sizing: content;
+}
 [dir='auto'] {
   word-break: keep-all;
 }
