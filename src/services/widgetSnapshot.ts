@@ -14,12 +14,14 @@ export interface WidgetRow {
   url: string;
 }
 
+export type DayPeriod = 'allDay' | 'morning' | 'afternoon' | 'evening';
+
 export interface WidgetChip {
   title: string;
   /** `HH:mm`, or `null` for an item with no time. */
   time: string | null;
+  period: DayPeriod;
   tone: WidgetTone | 'holiday';
-  isDone: boolean;
 }
 
 export interface WidgetDay {
@@ -66,7 +68,11 @@ export interface WidgetContents {
     /** `null` unless every amount is zero. */
     emptyText: string | null;
   };
-  WeekWidget: CalendarContent & { subtitle: string; days: WidgetDay[] };
+  WeekWidget: CalendarContent & {
+    subtitle: string;
+    periodNames: Record<Exclude<DayPeriod, 'allDay'>, string>;
+    days: WidgetDay[];
+  };
   /** A day outside the month is `null`. */
   MonthWidget: CalendarContent & { weeks: (WidgetDay | null)[][] };
   RoomWidget: { url: string; imageName: string; accessibilityLabel: string; emptyText: string | null };

@@ -145,7 +145,7 @@ export function createIosViews(environment: WidgetEnvironment, imageDirectoryUri
         Math.ceil(fraction * SEGMENT_COUNT),
         SEGMENT_COUNT - (fraction < 1 ? 1 : 0),
       );
-      const modifiers = [ui.frame({ height: 8 }), ui.clipShape('capsule'), ui.accessibilityHidden()];
+      const modifiers = createFrames('fill', 8).concat(ui.clipShape('capsule'), ui.accessibilityHidden());
       // The segments overlap by one point, which hides the seams between them.
       return (
         <ui.HStack spacing={-1} modifiers={modifiers}>

@@ -23,6 +23,8 @@ export function createSharedViews(views: PlatformViews, colors: Colors, catImage
       );
     },
 
+    Divider: () => <Stack width="fill" height={1} fill={colors.border} />,
+
     EmptyState({ text }) {
       return (
         <Stack width="fill" height="fill" alignX="center" alignY="center" gap={4}>
@@ -32,14 +34,14 @@ export function createSharedViews(views: PlatformViews, colors: Colors, catImage
       );
     },
 
-    DayNumber({ day, diameter, fontSize }) {
+    DayNumber({ day, diameter, fontSize, hiddenCount }) {
       const kindColors = {
         holiday: colors.tones.overdue.text,
         saturday: colors.saturday,
         weekday: colors.text,
       };
       const color = kindColors[day.kind];
-      return (
+      const numberView = (
         <Stack
           width={diameter}
           height={diameter}
@@ -56,22 +58,28 @@ export function createSharedViews(views: PlatformViews, colors: Colors, catImage
           />
         </Stack>
       );
+      if (!hiddenCount) return numberView;
+      return (
+        <Stack direction="row" alignY="center">
+          {numberView}
+          <Label text={`+${hiddenCount}`} size={9} color={colors.secondaryText} />
+        </Stack>
+      );
     },
 
-    Chip({ chip, height, hasTime }) {
-      const holidayTone = { text: colors.tones.overdue.text, fill: undefined };
-      const tone = chip.tone === 'holiday' ? holidayTone : colors.tones[chip.tone];
+    Chip({ chip: { title, time, tone }, height, hasTime }) {
+      if (tone === 'holiday') {
+        return (
+          <Stack width="fill" height={height} alignX="center" alignY="center">
+            <Label text={title} size={9} weight="semibold" color={colors.tones.overdue.text} />
+          </Stack>
+        );
+      }
+      const { text: color, fill } = colors.tones[tone];
       return (
-        <Stack width="fill" height={height} alignY="center" paddingX={3} fill={tone.fill} radius={4}>
-          {hasTime && chip.time && <Label text={chip.time} size={10} color={tone.text} overflow="clip" />}
-          <Label
-            text={chip.title}
-            size={height < 15 ? 9 : 10}
-            weight="semibold"
-            color={tone.text}
-            overflow="clip"
-            isStruckThrough={chip.isDone}
-          />
+        <Stack width="fill" height={height} alignY="center" paddingX={2} fill={fill} radius={4}>
+          {hasTime && time && <Label text={time} size={9} color={color} overflow="clip" />}
+          <Label text={title} size={height < 15 ? 9 : 10} weight="semibold" color={color} overflow="clip" />
         </Stack>
       );
     },

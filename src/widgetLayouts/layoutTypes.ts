@@ -79,8 +79,9 @@ export type CreatePlatformViews = (
 export interface SharedViews {
   Cat: ComponentType<{ size: number }>;
   Header: ComponentType<{ title: string; detail: string | null }>;
+  Divider: ComponentType;
   EmptyState: ComponentType<{ text: string }>;
-  DayNumber: ComponentType<{ day: WidgetDay; diameter: number; fontSize: number }>;
+  DayNumber: ComponentType<{ day: WidgetDay; diameter: number; fontSize: number; hiddenCount?: number }>;
   Chip: ComponentType<{ chip: WidgetChip; height: number; hasTime?: boolean }>;
 }
 

@@ -3,11 +3,11 @@ import type { WidgetDay } from '../services/widgetSnapshot';
 
 export function renderMonth({ content, family, colors, views }: LayoutContext<'MonthWidget'>) {
   'widget';
-  const { Root, Stack, Label, Marker, Header, DayNumber, Chip, getEqualLength } = views;
+  const { Root, Stack, Label, Marker, Header, Divider, DayNumber, Chip, getEqualLength } = views;
   const { weeks, weekdayNames } = content;
   const isLarge = family === 'systemLarge';
   const columnWidth = getEqualLength(40);
-  const rowHeight = getEqualLength(Math.floor(264 / weeks.length));
+  const rowHeight = getEqualLength(Math.floor(276 / weeks.length));
   const hasSixWeeks = weeks.length === 6;
 
   function renderDayWithDots(day: WidgetDay) {
@@ -28,11 +28,8 @@ export function renderMonth({ content, family, colors, views }: LayoutContext<'M
     const chips = day.chips.slice(0, 2);
     const hiddenCount = day.chipCount - chips.length;
     return (
-      <Stack width="fill" height="fill" gap={1} paddingX={1} link={day}>
-        <Stack direction="row" width="fill" alignX="center" alignY="center" gap={1}>
-          <DayNumber day={day} diameter={hasSixWeeks ? 16 : 18} fontSize={11} />
-          {hiddenCount > 0 && <Label text={`+${hiddenCount}`} size={9} color={colors.secondaryText} />}
-        </Stack>
+      <Stack width="fill" height="fill" alignX="center" gap={1} paddingX={1} link={day}>
+        <DayNumber day={day} diameter={hasSixWeeks ? 16 : 18} fontSize={11} hiddenCount={hiddenCount} />
         {chips.map((chip, index) => (
           <Chip key={index} chip={chip} height={hasSixWeeks ? 13 : 15} />
         ))}
@@ -40,7 +37,21 @@ export function renderMonth({ content, family, colors, views }: LayoutContext<'M
     );
   }
 
-  const renderDay = isLarge ? renderDayWithChips : renderDayWithDots;
+  function renderWeekRow(days: (WidgetDay | null)[], rowIndex: number) {
+    const renderDay = isLarge ? renderDayWithChips : renderDayWithDots;
+    return (
+      <Stack key={rowIndex} width="fill" height={rowHeight} gap={hasSixWeeks ? 0 : 2}>
+        {isLarge && <Divider />}
+        <Stack direction="row" width="fill" height="fill" alignX="center">
+          {days.map((day, columnIndex) => (
+            <Stack key={columnIndex} width={columnWidth} height="fill" alignX="center">
+              {day && renderDay(day)}
+            </Stack>
+          ))}
+        </Stack>
+      </Stack>
+    );
+  }
 
   return (
     <Root url={content.url} fill={colors.surface} inset={isLarge ? 12 : 10}>
@@ -58,15 +69,7 @@ export function renderMonth({ content, family, colors, views }: LayoutContext<'M
           ))}
         </Stack>
         <Stack width="fill" height="fill">
-          {weeks.map((days, rowIndex) => (
-            <Stack key={rowIndex} direction="row" width="fill" height={rowHeight} alignX="center">
-              {days.map((day, columnIndex) => (
-                <Stack key={columnIndex} width={columnWidth} height="fill" alignX="center">
-                  {day ? renderDay(day) : <Marker width={1} height={1} color="transparent" />}
-                </Stack>
-              ))}
-            </Stack>
-          ))}
+          {weeks.map(renderWeekRow)}
         </Stack>
       </Stack>
     </Root>

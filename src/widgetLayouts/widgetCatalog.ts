@@ -6,8 +6,8 @@ export type WidgetPlatform = 'ios' | 'android';
 
 /** Android gives a layout no size, so each widget declares one of these minimum sizes and draws for it. */
 export const ANDROID_SIZES = {
-  systemSmall: { minWidth: 140, minHeight: 150, targetCellWidth: 2, targetCellHeight: 2 },
-  systemLarge: { minWidth: 304, minHeight: 330, targetCellWidth: 4, targetCellHeight: 4 },
+  systemSmall: { minWidth: 140, minHeight: 160, targetCellWidth: 2, targetCellHeight: 2 },
+  systemLarge: { minWidth: 304, minHeight: 340, targetCellWidth: 4, targetCellHeight: 4 },
 };
 
 export interface WidgetDefinition {

@@ -52,15 +52,16 @@ export function buildTodayContent(
 ): WidgetContents['TodayWidget'] {
   const { t, formatWeekday, formatTime } = localization;
   const pastItems = items.filter((item) => item.isDone || hasEnded(item, time));
-  const remainingItems = difference(items, pastItems.slice(0, Math.max(0, items.length - MAX_ROW_COUNT)));
+  const hiddenRowCount = Math.max(0, items.length - MAX_ROW_COUNT);
+  const remainingItems = difference(items, pastItems.slice(0, hiddenRowCount));
   return {
     url: getDayUrl(date),
     title: t('widgets.dayTitle', { day: getDayOfMonth(date), weekday: formatWeekday(getWeekdayIndex(date)) }),
     rows: remainingItems.slice(0, MAX_ROW_COUNT).map((item) => {
       const detail = joinDetails(item.startTime && formatTime(item.startTime), item.category);
-      return createRow(item, detail || t('widgets.allDay'));
+      return createRow(item, detail || t('deviceCalendar.allDay'));
     }),
-    hiddenRowCount: Math.max(0, remainingItems.length - MAX_ROW_COUNT),
+    hiddenRowCount,
     emptyText: t('widgets.empty.today'),
     upcoming: {
       title: t('widgets.comingUp'),
@@ -100,8 +101,9 @@ function createRow({ title, tone, isDone, url }: DayItem, detail: string): Widge
   return { title, detail, tone, isDone, url };
 }
 
-/** `Tomorrow · 2:00 PM`, `Feb 20 · Deadline` */
+/** `2:00 PM` on `currentDate`; otherwise `Tomorrow · 2:00 PM`, `Feb 20 · Deadline` */
 function formatStart({ date, item }: DatedItem, currentDate: IsoDate, localization: Localization): string {
+  if (date === currentDate && item.startTime) return localization.formatTime(item.startTime);
   const timeText = item.startTime ? localization.formatTime(item.startTime) : item.category;
   return joinDetails(formatRelativeDate(date, currentDate, localization), timeText);
 }

@@ -10,14 +10,15 @@ import {
   getYearMonth,
   isDateInRange,
   listWeekdayIndexes,
+  type ClockTime,
   type FirstWeekday,
   type IsoDate,
 } from '../../domain/dates';
 import type { Localization } from '../../i18n/localization';
-import type { WidgetChip, WidgetContents, WidgetDay } from '../../services/widgetSnapshot';
+import type { DayPeriod, WidgetChip, WidgetContents, WidgetDay } from '../../services/widgetSnapshot';
 
-/** The most chips that any size of each widget draws in one day. */
-const WEEK_CHIP_LIMIT = 5;
+/** These bound the size of a snapshot. A layout shows the chips that it leaves out as `+N`. */
+const WEEK_CHIP_LIMIT = 12;
 const MONTH_CHIP_LIMIT = 3;
 
 /** Returns the builders of the week and the month that contain a date of `days`. */
@@ -27,6 +28,7 @@ export function createCalendarContentBuilders(
   { t, language, formatDate, formatLongDate, formatMonth, formatShortWeekday }: Localization,
 ) {
   const weekdayNames = listWeekdayIndexes(firstWeekday).map(formatShortWeekday);
+  const periodNames = t('widgets.periods', { returnObjects: true });
 
   // Every entry of a snapshot repeats the same days, and translation is the slowest step.
   const getAccessibilityLabel = memoize(({ date, holidays, items }: ScheduleDay) => {
@@ -60,6 +62,7 @@ export function createCalendarContentBuilders(
       title: t('widgets.thisWeek'),
       subtitle: [range.startDate, range.endDate].map((date) => formatDate(date, date)).join(' – '),
       weekdayNames,
+      periodNames,
       days: weekDays.map((day) => createWidgetDay(day, currentDate, WEEK_CHIP_LIMIT)),
       emptyText: weekDays.some(hasItems) ? null : t('widgets.empty.week'),
     };
@@ -89,17 +92,21 @@ function hasItems(day: ScheduleDay): boolean {
 }
 
 function createHolidayChip(title: string): WidgetChip {
-  return { title, time: null, tone: 'holiday', isDone: false };
+  return { title, time: null, period: 'allDay', tone: 'holiday' };
 }
 
-function createItemChip(
-  { kind, chipTitle, startTime, tone, isDone }: DayItem,
-  isPastDay: boolean,
-): WidgetChip {
+function createItemChip({ kind, chipTitle, startTime, tone }: DayItem, isPastDay: boolean): WidgetChip {
+  const isOverdue = kind === 'payday' && isPastDay;
   return {
     title: chipTitle,
     time: startTime,
-    tone: kind === 'payday' && isPastDay ? 'overdue' : tone,
-    isDone,
+    period: getDayPeriod(startTime),
+    tone: isOverdue ? 'overdue' : tone,
   };
+}
+
+function getDayPeriod(time: ClockTime | null): DayPeriod {
+  if (time === null) return 'allDay';
+  if (time < '12:00') return 'morning';
+  return time < '18:00' ? 'afternoon' : 'evening';
 }

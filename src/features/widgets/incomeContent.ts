@@ -35,8 +35,9 @@ export function buildIncomeContent(
     },
   };
   // The remaining fields would each reveal something about the amounts.
-  if (sources.shouldHideAmounts)
+  if (sources.shouldHideAmounts) {
     return { ...content, overdue: null, receivedFraction: null, emptyText: null };
+  }
   return {
     ...content,
     overdue: overdueAmount > 0 ? { ...overdue, url: UNPAID_JOBS_URL } : null,

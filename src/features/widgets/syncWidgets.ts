@@ -27,16 +27,18 @@ export async function syncWidgets(
   const imageName = getRoomImageName(room);
   const storedImageNames = widgets.listImageNames();
   try {
-    if (!storedImageNames.includes(CAT_IMAGE_NAME))
+    if (!storedImageNames.includes(CAT_IMAGE_NAME)) {
       await widgets.writeImage(CAT_IMAGE_NAME, renderCatImage());
+    }
     if (!storedImageNames.includes(imageName)) await widgets.writeImage(imageName, renderRoomImage(room));
   } finally {
     // A failed image write must not leave an old schedule, or amounts that the user has just hidden.
     const isEmpty = room.placedProps.length === 0;
     widgets.writeSnapshot(buildWidgetSnapshot({ ...sources, localization, room: { imageName, isEmpty } }));
   }
-  for (const name of difference(widgets.listImageNames(), [CAT_IMAGE_NAME, imageName]))
+  for (const name of difference(widgets.listImageNames(), [CAT_IMAGE_NAME, imageName])) {
     widgets.deleteImage(name);
+  }
 }
 
 async function readSources(

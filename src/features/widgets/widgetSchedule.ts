@@ -1,9 +1,10 @@
+import { partition } from 'es-toolkit';
+
 import { getDayUrl, getJobUrl } from './widgetUrls';
 import type { AgendaEntry, CalendarEntry, PaydayEntry } from '../../domain/calendarEntries';
 import type { ClockTime, IsoDate } from '../../domain/dates';
 import type { CalendarDay } from '../../domain/monthModel';
 import type { ScheduleType } from '../../domain/scheduleType';
-import { joinDetails } from '../../i18n/joinDetails';
 import type { Localization } from '../../i18n/localization';
 import type { WidgetTone } from '../../services/widgetSnapshot';
 
@@ -34,8 +35,11 @@ interface ScheduleContext {
   doneEventKeys: readonly string[];
 }
 
+/** Puts paydays last, because a widget shows only a day's first few items and an appointment matters more. */
 export function describeCalendarDay({ entries, ...day }: CalendarDay, context: ScheduleContext): ScheduleDay {
-  return { ...day, items: entries.flatMap((entry) => describeEntry(entry, day.date, context) ?? []) };
+  const items = entries.flatMap((entry) => describeEntry(entry, day.date, context) ?? []);
+  const [paydays, otherItems] = partition(items, (item) => item.kind === 'payday');
+  return { ...day, items: [...otherItems, ...paydays] };
 }
 
 function describeEntry(entry: CalendarEntry, date: IsoDate, context: ScheduleContext): DayItem | null {
@@ -68,14 +72,17 @@ function describePayday({ payday, payments, endDate }: PaydayEntry, { t, formatP
   return {
     title: otherCount > 0 ? t('widgets.titleAndMore', { title, otherCount }) : title,
     chipTitle: t('widgets.payday'),
-    category: joinDetails(t('widgets.payday'), payday.kind !== 'exact' && formatPayday(payday, endDate)),
+    category:
+      payday.kind === 'exact'
+        ? t('widgets.payday')
+        : t('widgets.fuzzyPayday', { timing: formatPayday(payday, endDate) }),
     tone: 'expected',
   } as const;
 }
 
 function describeAgendaEntry(entry: AgendaEntry, date: IsoDate, context: ScheduleContext) {
   const { t, formatScheduleTypeName } = context.localization;
-  const title = entry.title || t('widgets.untitledEvent');
+  const title = entry.title || t('deviceCalendar.untitled');
   const { startTime, endTime, endDate } = entry.kind === 'workItem' ? entry.item : entry.event;
   const common = {
     title,
