@@ -15,7 +15,7 @@ defineScreenshots('deposit', async ({ app, page, t, language, openApp, captureSt
   await captureState('withdrawal');
 
   const senderName = language === 'ko' ? '(주)모브스튜디오' : 'MAUVE STUDIO';
-  await app.fillField(t('deposits.message'), createMessage('2,517,500', senderName));
+  await app.fillField(t('deposits.message'), createMessage('4,258,100', senderName));
   await captureState('several-payments');
 
   await app.fillField(t('deposits.amount'), '1,173,600');
@@ -24,11 +24,18 @@ defineScreenshots('deposit', async ({ app, page, t, language, openApp, captureSt
   await app.fillField(t('deposits.amount'), '84,354,321,119');
   await captureState('long-text');
 
-  await app.fillField(t('deposits.amount'), '2,000,001');
+  await app.fillField(t('deposits.amount'), '3,000,000');
   await captureState('no-match');
 
   await app.tapButton(t('deposits.manual.start'));
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(1).click();
   await captureState('manual');
+
+  await app.tapButton(t('payments.markSeveralReceived', { paymentCount: 2 }));
+  await captureState('confirmation');
+
+  await openApp('/deposit');
+  await app.fillField(t('deposits.message'), createMessage('3,000,000', senderName));
+  await captureState('already-recorded');
 });

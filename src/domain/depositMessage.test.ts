@@ -123,6 +123,7 @@ test.each([
   ['an amount and a balance that has no label', '입금 500\n1,500,000원'],
   ['a truncated amount', '가나기획 입금 978,00'],
   ['a negative amount', '입금 -978,000원'],
+  ['text that is longer than a text message', `입금 978,000원 ${'1'.repeat(100_000)}`],
   ['a zero amount', '입금 0원'],
 ])('returns null for %s', (_name, text) => {
   expect(parseDepositMessage(text)).toBeNull();

@@ -11,6 +11,9 @@ export interface DepositMessage {
   date: MessageDate | null;
 }
 
+/** The longest Korean text message. The limit also bounds the time that the patterns take. */
+const MAX_MESSAGE_LENGTH = 2000;
+
 /** 원 as a unit, and not as the first syllable of a name such as `원더랩`. */
 const WON_UNIT = String.raw`(?<=\d{3})원| ?원(?=[이을]?(?![가-힣])|입금)`;
 /** `978,000`, `₩978,000`, `978,000원` or `97만 8천원` */
@@ -45,6 +48,7 @@ const DIGITS_AFTER_LABEL_PATTERN = /입금(?: ?금?액)?[\s:\]]*(\d+)(?=\s|$)/;
  * not a deposit, or when it has more than one amount that could be the deposit.
  */
 export function parseDepositMessage(text: string): DepositMessage | null {
+  if (text.length > MAX_MESSAGE_LENGTH) return null;
   const { date, transactionText } = extractTransaction(text);
   if (!DEPOSIT_LABEL_PATTERN.test(transactionText)) return null;
   if (WITHDRAWAL_LABEL_PATTERN.test(transactionText) || NON_DEPOSIT_PATTERN.test(transactionText)) {
@@ -57,6 +61,7 @@ export function parseDepositMessage(text: string): DepositMessage | null {
 }
 
 export function isWithdrawalMessage(text: string): boolean {
+  if (text.length > MAX_MESSAGE_LENGTH) return false;
   return WITHDRAWAL_LABEL_PATTERN.test(extractTransaction(text).transactionText);
 }
 

@@ -57,9 +57,11 @@ export function getJobPage(
   };
 }
 
-export function searchUnpaidPayments(database: Database, search: JobSearch): PaymentEntry[] {
-  const searchCondition = createJobSearchCondition(search) ?? sql`true`;
-  return listPaymentEntries(database, sql`${isPaymentUnpaid} and ${searchCondition}`);
+export function searchUnpaidPayments(database: Database, { searchText, tagId }: JobSearch): PaymentEntry[] {
+  const searchCondition = createJobSearchCondition({ searchText }) ?? sql`true`;
+  const unpaidPayments = listPaymentEntries(database, sql`${isPaymentUnpaid} and ${searchCondition}`);
+  // With `tagId` in the query, SQLite would scan every job of the tag instead of the index `payment_unpaid`.
+  return tagId ? unpaidPayments.filter((payment) => payment.job.tagId === tagId) : unpaidPayments;
 }
 
 export function countUnpaidPayments(database: Database): number {

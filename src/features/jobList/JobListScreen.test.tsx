@@ -151,6 +151,7 @@ test('leads from the empty state to a new job', async () => {
 
 test.each([
   [/^Menu board/, '/job/menu'],
+  ['Overdue, ₩800,000', '/jobs?filter=unpaid'],
   ['Remind: Launch reels', '/remind?paymentId=reels-payment-1'],
 ])('the button %s opens %s', async (name, expectedUrl) => {
   const { user, getUrl } = await renderJobList();

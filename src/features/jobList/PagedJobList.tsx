@@ -1,5 +1,6 @@
 import { AddJobButton } from './AddJobButton';
 import { JobRow } from './JobRow';
+import { OverdueNotice } from './OverdueNotice';
 import { ResultList } from './ResultList';
 import type { JobListCriteria } from './useJobListCriteria';
 import { useJobPages } from './useJobPages';
@@ -14,6 +15,7 @@ interface PagedJobListProps {
 
 export function PagedJobList({ status, criteria, onOpenPayment }: PagedJobListProps) {
   const { jobs, loadNextPage } = useJobPages({ ...criteria.search, status });
+  const isUnfiltered = status === 'all' && !criteria.isSearching;
   return (
     <>
       <ResultList
@@ -25,6 +27,7 @@ export function PagedJobList({ status, criteria, onOpenPayment }: PagedJobListPr
             <JobRow job={item} onOpenPayment={onOpenPayment} />
           </ListCardCell>
         )}
+        ListHeaderComponent={isUnfiltered ? <OverdueNotice onPress={() => criteria.setStatus('unpaid')} /> : null}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
       />

@@ -8,7 +8,7 @@ import {
 import { useLocalization } from '../../i18n/useLocalization';
 import { useServices } from '../../services/services';
 import { useExecuteCommand } from '../../store/useExecuteCommand';
-import { showToast } from '../../ui/toast/showToast';
+import { useToastAfterRender } from '../../ui/toast/useToastAfterRender';
 
 export function sumSavedReceipts(updates: readonly PaymentUpdate[]): number {
   return sumBy(updates, ({ change }) => (change.kind === 'saveReceipt' ? change.receipt.amount : 0));
@@ -19,21 +19,19 @@ export function usePaymentUpdates() {
   const executeCommand = useExecuteCommand();
   const { haptics } = useServices();
   const { t, formatAmount } = useLocalization();
+  const showToastAfterRender = useToastAfterRender();
 
-  function createUndoAction(updates: readonly PaymentUpdate[]) {
-    return {
-      label: t('common.undo'),
-      onPress: () =>
-        executeCommand(revertPaymentUpdates, updates, { message: t('payments.toasts.reverted') }),
-    };
+  function showUndoToast(message: string, updates: readonly PaymentUpdate[]): void {
+    const revertUpdates = () => executeCommand(revertPaymentUpdates, updates, { message: t('payments.toasts.reverted') });
+    showToastAfterRender({ message, action: { label: t('common.undo'), onPress: revertUpdates } });
   }
 
   /** Stores `update` and offers Undo. Returns false when the write fails. */
   function updatePayment(update: PaymentUpdate): boolean {
-    const toast = { message: t(`payments.toasts.${update.change.kind}`), action: createUndoAction([update]) };
-    const { isCommitted } = executeCommand(applyPaymentUpdates, [update], toast);
-    if (isCommitted) haptics.playSelection();
-    return isCommitted;
+    if (!executeCommand(applyPaymentUpdates, [update]).isCommitted) return false;
+    haptics.playSelection();
+    showUndoToast(t(`payments.toasts.${update.change.kind}`), [update]);
+    return true;
   }
 
   /** Stores new receipts in one transaction. Returns false when the write fails. */
@@ -49,7 +47,7 @@ export function usePaymentUpdates() {
       updates.length === 1
         ? t('payments.toasts.receivedAmount', { amount: formatAmount(sumSavedReceipts(updates)) })
         : t('payments.toasts.receivedSeveral', { paymentCount: updates.length });
-    showToast({ message, action: createUndoAction(updates) });
+    showUndoToast(message, updates);
   }
 
   return { updatePayment, markReceived, showReceivedToast };
