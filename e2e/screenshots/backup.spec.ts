@@ -2,13 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { BackupPage } from '../pages/BackupPage';
 import { defineScreenshots } from '../support/defineScreenshots';
-import { downloadFile, type TestFile } from '../support/files';
+import { downloadFile, pickFiles, type TestFile } from '../support/files';
 
-/** Keeps the next export or import in progress until the page reloads. */
-function suspendHashing(page: Page) {
-  return page.evaluate(() => {
-    crypto.subtle.digest = () => new Promise(() => undefined);
-  });
+/** Keeps the next export or import in progress, after `fileCount` files, until the page reloads. */
+function suspendHashing(page: Page, fileCount = 0) {
+  return page.evaluate((remainingCount) => {
+    const calculateDigest = crypto.subtle.digest.bind(crypto.subtle);
+    crypto.subtle.digest = (algorithm, data) =>
+      remainingCount-- > 0 ? calculateDigest(algorithm, data) : new Promise(() => undefined);
+  }, fileCount);
 }
 
 function replaceText({ name, buffer }: TestFile, pattern: RegExp, replacement: string): TestFile {
@@ -72,4 +74,15 @@ defineScreenshots('backup', async ({ app, page, t, openApp, captureState }) => {
   await suspendHashing(page);
   await app.tapButton(t('backup.export.action'));
   await captureText('exporting', t('backup.progress.export'));
+
+  await openApp('/job/sample-1', { data: 'sample' });
+  await pickFiles(app, t('attachments.add.file'), { name: 'contract.pdf', buffer: Buffer.alloc(200_000) });
+  await page.getByText('contract.pdf').waitFor();
+  await app.tapButton(t('common.save'));
+  await page.getByText(t('jobEditor.saved')).waitFor();
+  await openApp('/settings/backup');
+  const backupWithFile = await backupPage.exportBackup();
+  await suspendHashing(page, 1);
+  await backupPage.pickBackup(backupWithFile);
+  await captureText('validating', t('backup.progress.validate'));
 });

@@ -113,8 +113,9 @@ test('ignores the deletion of a missing file', () => {
 });
 
 test('deletes temporary files and picker copies, and no other cache', () => {
-  for (const name of ['temporary', 'DocumentPicker', 'ImagePicker', 'fonts'])
+  for (const name of ['temporary', 'DocumentPicker', 'ImagePicker', 'fonts']) {
     new Directory(Paths.cache, name).create();
+  }
 
   fileStorage.deleteTemporaryFiles();
 

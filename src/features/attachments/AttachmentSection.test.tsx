@@ -154,7 +154,7 @@ describe('adding', () => {
     await user.paste(screen.getByLabelText('Link address'), 'ftp://example.com');
     await pressButtons('Add link');
 
-    expect(screen.getByText('Enter a web address that starts with http:// or https://.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a full http:// or https:// address.')).toBeOnTheScreen();
   });
 });
 

@@ -48,7 +48,8 @@ export function useAttachmentPicker(
   function reportError(error: unknown, name: string, oversizedCount: number): void {
     if (error instanceof FileTooLargeError) {
       const limit = formatFileSize(MAX_ATTACHMENT_BYTES);
-      setErrorMessage(t('attachments.errors.tooLarge', { name, limit, count: oversizedCount }));
+      const messageKey = oversizedCount === 1 ? 'tooLarge' : 'severalTooLarge';
+      setErrorMessage(t(`attachments.errors.${messageKey}`, { name, limit, oversizedCount }));
     } else if (error instanceof DraftClosedError) {
       showToast({ message: t('attachments.errors.draftClosed'), tone: 'error' });
     } else {

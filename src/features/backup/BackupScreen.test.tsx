@@ -46,7 +46,7 @@ describe('export', () => {
   });
 
   test.each([
-    ['I saved it', 'Backed up today'],
+    ['I saved it', 'Today'],
     ['Not saved', 'No backup yet'],
   ])('answering "%s" shows "%s"', async (answer, headline) => {
     await renderBackupScreen();

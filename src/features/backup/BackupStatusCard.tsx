@@ -1,4 +1,7 @@
+import Archive from 'lucide-react-native/icons/archive';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { StyleSheet, View } from 'react-native';
 
 import { useBackupStatus } from './useBackupStatus';
@@ -7,8 +10,16 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { useStoreState } from '../../store/useStore';
 import { Card } from '../../ui/Card';
 import { CatImage } from '../../ui/CatImage';
+import { Divider } from '../../ui/Divider';
+import { Icon } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+
+const FACTS = [
+  { name: 'onlyCopy', icon: Smartphone },
+  { name: 'contents', icon: Archive },
+  { name: 'privacy', icon: LockOpen },
+] as const;
 
 export function BackupStatusCard() {
   const { t, formatDateWithYear } = useLocalization();
@@ -23,32 +34,41 @@ export function BackupStatusCard() {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Text role="heading" variant="heading">
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <Text variant="caption" weight="semibold" color="secondary">
+            {t('backup.status.lastBackup')}
+          </Text>
+          <Text role="heading" variant="title">
             {formatHeadline()}
           </Text>
           {lastBackupDate !== null && (
-            <Text weight="semibold" color={isBackupSuggested ? 'expected' : 'received'}>
+            <Text variant="caption" weight="semibold" color={isBackupSuggested ? 'expected' : 'received'}>
               {formatDateWithYear(lastBackupDate)}
             </Text>
           )}
         </View>
         <CatImage scale={3} />
       </View>
-      {isBackupSuggested && (
+      {isBackupSuggested ? (
         <Notice icon={ShieldAlert} tone="expected" message={t('backup.status.suggestion')} />
+      ) : (
+        <Divider />
       )}
-      <Text>{t('backup.status.explanation')}</Text>
-      <Text variant="caption" color="secondary">
-        {t('backup.export.hint')}
-      </Text>
+      {FACTS.map(({ name, icon }) => (
+        <View key={name} style={styles.row}>
+          <Icon icon={icon} size={18} color="secondary" />
+          <Text color="secondary" style={styles.texts}>
+            {t(`backup.facts.${name}`)}
+          </Text>
+        </View>
+      ))}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 12, padding: 20 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  titles: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1, gap: 2 },
 });

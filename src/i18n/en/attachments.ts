@@ -15,9 +15,9 @@ export const attachments = {
     share: 'Share photo',
   },
   errors: {
-    invalidLink: 'Enter a web address that starts with http:// or https://.',
-    tooLarge_one: '{{name}} is larger than {{limit}}, so it wasn’t attached.',
-    tooLarge_other: '{{count}} files are larger than {{limit}}, so they weren’t attached.',
+    invalidLink: 'Enter a full http:// or https:// address.',
+    tooLarge: '{{name}} is larger than {{limit}}, so it wasn’t attached.',
+    severalTooLarge: '{{oversizedCount}} files are larger than {{limit}}, so they weren’t attached.',
     attachFailed: 'Couldn’t attach that. Check your free storage and try again.',
     draftClosed: 'You left the job before attaching finished. Please attach it again.',
     openFailed: 'Couldn’t open this attachment.',

@@ -1,17 +1,20 @@
 export const backup = {
   title: 'Backup and data',
   status: {
+    lastBackup: 'Last backup',
     none: 'No backup yet',
-    today: 'Backed up today',
-    daysAgo_one: 'Backed up {{count}} day ago',
-    daysAgo_other: 'Backed up {{count}} days ago',
-    explanation:
-      'Your records are only on this phone. Keep a backup file somewhere else, in case you lose or replace it.',
+    today: 'Today',
+    daysAgo_one: '{{count}} day ago',
+    daysAgo_other: '{{count}} days ago',
     suggestion: 'Your recent work isn’t in a backup yet.',
+  },
+  facts: {
+    onlyCopy: 'Your records are only on this phone',
+    contents: 'One file holds them, attachments too',
+    privacy: 'It has no password, so keep it private',
   },
   export: {
     action: 'Export a backup',
-    hint: 'A backup is one file with all your records and attachments. It has no password, so keep it private.',
     question: 'Did you save the backup file?',
     questionMessage: 'Keep it off this phone, such as in a cloud drive or on a computer.',
     missingFiles_one: '{{count}} unavailable attachment was left out.',
@@ -85,7 +88,7 @@ export const backup = {
     damaged: 'The file is damaged or incomplete.',
     unsafePath: 'It contains an unsafe file path.',
     tooLarge:
-      'A backup can hold {{total}} in all: {{database}} of records, and {{fileCount}} attachments of up to {{attachment}} each.',
+      'It’s too large. A backup holds {{total}} in all: {{database}} of records, and {{fileCount}} attachments of up to {{attachment}} each.',
     storage: 'Check your free storage and try again.',
   },
 };

@@ -18,8 +18,8 @@ export const attachments: typeof english = {
   },
   errors: {
     invalidLink: 'http:// 또는 https://로 시작하는 주소를 입력해 주세요.',
-    tooLarge_one: '{{name}} 파일은 {{limit}}가 넘어서 첨부하지 못했어요.',
-    tooLarge_other: '파일 {{count}}개는 {{limit}}가 넘어서 첨부하지 못했어요.',
+    tooLarge: '{{name}} 파일은 {{limit}}가 넘어서 첨부하지 못했어요.',
+    severalTooLarge: '파일 {{oversizedCount}}개는 {{limit}}가 넘어서 첨부하지 못했어요.',
     attachFailed: '첨부하지 못했어요. 저장 공간을 확인하고 다시 시도해 주세요.',
     draftClosed: '첨부가 끝나기 전에 작업을 닫았어요. 다시 첨부해 주세요.',
     openFailed: '첨부를 열지 못했어요.',

@@ -3,17 +3,20 @@ import type { backup as english } from '../en/backup';
 export const backup: typeof english = {
   title: '백업과 데이터',
   status: {
-    none: '아직 백업이 없어요',
-    today: '오늘 백업했어요',
-    daysAgo_one: '{{count}}일 전에 백업했어요',
-    daysAgo_other: '{{count}}일 전에 백업했어요',
-    explanation:
-      '기록은 이 휴대폰에만 있어요. 휴대폰을 바꾸거나 잃어버려도 괜찮도록 백업 파일을 다른 곳에 보관해 주세요.',
+    lastBackup: '마지막 백업',
+    none: '아직 없어요',
+    today: '오늘',
+    daysAgo_one: '{{count}}일 전',
+    daysAgo_other: '{{count}}일 전',
     suggestion: '최근 작업이 아직 백업되지 않았어요.',
+  },
+  facts: {
+    onlyCopy: '기록은 이 휴대폰에만 저장돼요',
+    contents: '첨부까지 파일 하나에 모두 담아요',
+    privacy: '암호가 없으니 나만 보는 곳에 두세요',
   },
   export: {
     action: '백업 파일 내보내기',
-    hint: '모든 기록과 첨부를 파일 하나에 담아요. 암호가 없으니 나만 보는 곳에 보관해 주세요.',
     question: '백업 파일을 저장했나요?',
     questionMessage: '클라우드나 컴퓨터처럼 휴대폰 밖에 보관해야 안전해요.',
     missingFiles_one: '찾을 수 없는 첨부 파일 {{count}}개는 빠졌어요.',
@@ -81,7 +84,7 @@ export const backup: typeof english = {
     damaged: '파일이 손상됐거나 일부만 저장됐어요.',
     unsafePath: '안전하지 않은 파일 경로가 들어 있어요.',
     tooLarge:
-      '백업에는 기록 {{database}}, {{attachment}} 이하의 첨부 {{fileCount}}개, 모두 합쳐 {{total}}까지 담을 수 있어요.',
+      '용량이 너무 커요. 기록은 {{database}}, 첨부는 {{attachment}}씩 {{fileCount}}개, 모두 합쳐 {{total}}까지 담을 수 있어요.',
     storage: '저장 공간을 확인하고 다시 시도해 주세요.',
   },
 };
