@@ -1,0 +1,1 @@
+export { ScheduleTypesScreen as default } from '../../features/settings/scheduleTypes/ScheduleTypesScreen';
