@@ -67,6 +67,12 @@ test.describe('placement', () => {
     await expect(room.getTile('Plump cushion')).toHaveAccessibleName('Plump cushion, in storage');
   });
 
+  test('places a stored prop when its tile is tapped', async () => {
+    await room.getTile('Cardboard box').click();
+
+    await expect(room.getTile('Cardboard box')).toHaveAccessibleName('Cardboard box, row 3, column 4');
+  });
+
   test('selects the prop that is tapped in the room', async ({ app }) => {
     await room.tapRoom(projectCell(2.5, 5.5));
     await app.tapButton('Move down and right');

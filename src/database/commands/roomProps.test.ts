@@ -1,8 +1,9 @@
+import { resetAllRows } from './backups';
 import { placeProp, purchaseProp, removePlacement } from './roomProps';
 import { createTestStore } from '../../../dev/testing/createTestStore';
 import { buildPlacedProp } from '../../../dev/testing/placedProps';
 import { createStoreWithJelly } from '../../../dev/testing/roomFixtures';
-import { findPlacedProp } from '../../domain/room/room';
+import { findPlacedProp, STARTER_PLACEMENTS } from '../../domain/room/room';
 import { getRoom } from '../queries/room';
 
 test('charges once for a repeated purchase', async () => {
@@ -49,6 +50,16 @@ test('stores a purchased prop that has no free placement', async () => {
 
   expect(store.runQuery(getRoom).ownedPropIds).toContain('pawRug');
   expect(findPlacedProp(store.runQuery(getRoom), 'pawRug')).toBeUndefined();
+});
+
+test('returns to the starter props after all data is cleared', async () => {
+  const { store } = await createStoreWithJelly(100);
+  store.runCommand(purchaseProp, 'lamp');
+  store.runCommand(removePlacement, 'plant');
+
+  store.runCommand(resetAllRows, undefined);
+
+  expect(store.runQuery(getRoom).placedProps).toEqual(STARTER_PLACEMENTS);
 });
 
 test('keeps the other starter props when one is put away', async () => {

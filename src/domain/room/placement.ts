@@ -24,7 +24,7 @@ export interface PlacedProp extends Cell {
 }
 
 /** Props collide only with props on the same surface, so furniture can stand on a rug. */
-export type Surface = 'floor' | 'rug' | Wall;
+type Surface = 'floor' | 'rug' | Wall;
 
 const GRID_CELLS: Cell[] = range(GRID_SIZE).flatMap((y) => range(GRID_SIZE).map((x) => ({ x, y })));
 

@@ -17,7 +17,7 @@ interface RoomTouchSurfaceProps {
 
 /** One surface under the whole scene, because the props' rectangular images overlap each other. */
 export function RoomTouchSurface({ scale, dragController, isDragEnabled, onTap }: RoomTouchSurfaceProps) {
-  const dragGesture = useDragGesture(dragController, dragController.startRoomDrag, {
+  const { gesture: dragGesture } = useDragGesture(dragController, dragController.startRoomDrag, {
     enabled: isDragEnabled,
     minDistance: 6,
   });

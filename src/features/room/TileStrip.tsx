@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../ui/theme/tokens';
 
-export const STRIP_TILE_SIZE = { width: 96, height: 92 };
+export const STRIP_TILE_SIZE = { width: 96, height: 100 };
 const TILE_GAP = 8;
 const MAX_ROW_COUNT = 2;
 

@@ -6,7 +6,7 @@ import { ROOM_HEIGHT, ROOM_WIDTH, type Point } from '../../domain/room/roomGeome
 
 export const ROOM_HEADER_HEIGHT = 74;
 const MIN_PANEL_HEIGHT = 244;
-const MAX_PANEL_HEIGHT = 344;
+const MAX_PANEL_HEIGHT = 352;
 const MIN_ROOM_MARGIN = 6;
 
 /** In points from the top left of the window, which is where gestures report `absoluteX` and `absoluteY` from. */

@@ -40,10 +40,10 @@ export const room = {
       purchase: 'Purchase',
     },
     rules: {
-      dailyOpen: 'The first time you open the app each day',
+      dailyOpen: 'Your first visit each day',
       itemDone: 'Once a day for each item',
       paymentConfirmed: 'Once a day for each payment',
-      ghost: 'On event days, on top of the daily {{cap}}',
+      ghost: 'On top of the daily {{cap}}',
     },
   },
   shop: {

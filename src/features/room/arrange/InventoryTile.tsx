@@ -30,10 +30,20 @@ export function InventoryTile({
 }: InventoryTileProps) {
   const { t, language } = useLocalization();
   const name = getProp(propId).name[language];
-  const gesture = useDragGesture(dragController, () => dragController.startInventoryDrag(propId), {
-    activeOffsetY: -6,
-    failOffsetX: [-24, 24],
-  });
+  const { gesture, hasTouchDragged } = useDragGesture(
+    dragController,
+    () => dragController.startInventoryDrag(propId),
+    {
+      activeOffsetY: -6,
+      failOffsetX: [-24, 24],
+    },
+  );
+
+  /** The release that ends a drag is not a press. */
+  function handlePress(): void {
+    if (hasTouchDragged.get()) hasTouchDragged.set(false);
+    else onPress();
+  }
 
   return (
     <GestureDetector gesture={gesture}>
@@ -46,7 +56,7 @@ export function InventoryTile({
         cornerIcon={placedProp && Check}
         isSelected={isSelected}
         style={STRIP_TILE_SIZE}
-        onPress={onPress}
+        onPress={handlePress}
       />
     </GestureDetector>
   );

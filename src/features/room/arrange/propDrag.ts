@@ -11,7 +11,7 @@ import { convertToRoomPoint, type RoomViewport } from '../useRoomViewport';
 /** In art pixels. A handle further than this from every target is outside the room. */
 const MAX_SNAP_DISTANCE = 30;
 
-export interface DropTarget {
+interface DropTarget {
   placedProp: PlacedProp;
   handle: Point;
   isValid: boolean;

@@ -1,4 +1,5 @@
 import { usePanGesture, type PanGestureConfig, type PanGestureEvent } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { DragController } from './useDragController';
@@ -10,6 +11,8 @@ export function useDragGesture(
   onStart: (windowPoint: Point) => void,
   config: PanGestureConfig,
 ) {
+  const hasTouchDragged = useSharedValue(false);
+
   function trackPointer(event: PanGestureEvent): void {
     'worklet';
     pointer.set({ x: event.absoluteX, y: event.absoluteY });
@@ -17,9 +20,14 @@ export function useDragGesture(
 
   const dragConfig: PanGestureConfig = {
     maxPointers: 1,
-    onBegin: trackPointer,
+    onBegin: (event) => {
+      'worklet';
+      hasTouchDragged.set(false);
+      trackPointer(event);
+    },
     onActivate: (event) => {
       'worklet';
+      hasTouchDragged.set(true);
       scheduleOnRN(onStart, pointer.get());
       trackPointer(event);
     },
@@ -31,5 +39,6 @@ export function useDragGesture(
   };
 
   // The Worklets Babel plugin rejects a spread in a gesture hook's argument.
-  return usePanGesture(Object.assign(dragConfig, config));
+  const gesture = usePanGesture(Object.assign(dragConfig, config));
+  return { gesture, hasTouchDragged };
 }

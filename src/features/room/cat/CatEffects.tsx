@@ -1,5 +1,6 @@
 import { SpeechBubble } from './SpeechBubble';
 import type { RoomCat } from './useRoomCat';
+import { ColorSchemeContext } from '../../../ui/theme/useColors';
 import { Anchor } from '../scene/Anchor';
 import { Particles } from '../scene/Particles';
 
@@ -16,11 +17,14 @@ export function CatEffects({ cat: { point, reaction, isAsleep }, scale }: { cat:
         <Particles key={reaction?.speech} effect={reaction?.effect ?? 'zzz'} scale={scale} />
       </Anchor>
       {reaction && (
-        <SpeechBubble
-          text={reaction.speech}
-          point={{ x: point.x, y: point.y - SPEECH_HEIGHT }}
-          scale={scale}
-        />
+        // The art behind the bubble is light in both colour schemes.
+        <ColorSchemeContext value="light">
+          <SpeechBubble
+            text={reaction.speech}
+            point={{ x: point.x, y: point.y - SPEECH_HEIGHT }}
+            scale={scale}
+          />
+        </ColorSchemeContext>
       )}
     </>
   );

@@ -9,7 +9,7 @@ import { useServices } from '../../../services/services';
 import type { AnimationClip } from '../scene/SpriteAnimation';
 import type { EffectName } from '../sprites/sprites';
 
-export interface CatReaction {
+interface CatReaction {
   clip: AnimationClip;
   effect: EffectName;
   speech: string;

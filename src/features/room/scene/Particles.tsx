@@ -16,10 +16,10 @@ interface Emitter {
 const FRAME_DURATION_MS = 120;
 const STAGGER_MS = 140;
 const FAN = [
-  { x: -18, y: -6 },
-  { x: 17, y: -9 },
-  { x: -10, y: -15 },
-  { x: 22, y: 2 },
+  { x: -22, y: -8 },
+  { x: 22, y: -10 },
+  { x: -26, y: 2 },
+  { x: 27, y: 1 },
 ];
 
 const EMITTERS: Record<EffectName, Emitter> = {

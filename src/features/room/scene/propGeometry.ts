@@ -57,10 +57,11 @@ export function findPropAt(placedProps: PlacedProp[], point: Point): PlacedProp 
   );
 }
 
-/** Lists the props that are drawn over the centre of `target`. */
+/** Lists the props that are drawn over the centre or the base of `target`. */
 export function listOccludingProps(placedProps: PlacedProp[], target: PlacedProp): PlacedProp[] {
   const frontProps = takeRightWhile(sortBackToFront(placedProps), ({ propId }) => propId !== target.propId);
-  return frontProps.filter((placedProp) => isOpaqueAt(placedProp, getSpriteCenter(target)));
+  const targetPoints = [getSpriteCenter(target), getDragHandle(target)];
+  return frontProps.filter((placedProp) => targetPoints.some((point) => isOpaqueAt(placedProp, point)));
 }
 
 function sortBackToFront(placedProps: PlacedProp[]): PlacedProp[] {

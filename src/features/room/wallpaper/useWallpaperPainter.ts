@@ -19,7 +19,7 @@ import { isWallpaperPatternId } from '../../../domain/room/wallpaperPatterns';
 import { useServices } from '../../../services/services';
 import { useExecuteCommand } from '../../../store/useExecuteCommand';
 
-export type PaintTool = 'brush' | 'fill';
+type PaintTool = 'brush' | 'fill';
 export type WallpaperPainter = ReturnType<typeof useWallpaperPainter>;
 
 const INITIAL_COLOR_INDEX = WALLPAPER_PALETTE.findIndex(({ name }) => name === 'rose');
