@@ -28,7 +28,8 @@ export interface Job {
 }
 
 export const jobTextSchema = z.object({
-  title: createRequiredTextSchema(60),
+  // The title's input wraps, so pasted text can contain line breaks.
+  title: createRequiredTextSchema(60).overwrite((title) => title.replace(/\s*\n\s*/g, ' ')),
   clientName: createOptionalTextSchema(60),
   note: createOptionalTextSchema(2000),
 });

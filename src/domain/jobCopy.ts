@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 
 import {
   addDays,
@@ -12,7 +12,7 @@ import type { Job } from './job';
 import { addMonthsToPayday, resolvePayday, shiftPayday } from './payday';
 import type { Payment } from './payment';
 import { createJobPayment } from './paymentAmounts';
-import { createDateShift, listOccurrences } from './series';
+import { createDateShift } from './series';
 import { getWorkMonth, transferOccurrenceFees, type OccurrenceMove } from './settlements';
 import { moveWorkItem, sortWorkItems, type WorkItem } from './workItem';
 
@@ -31,15 +31,17 @@ export function copyJob(job: Job, startDate: IsoDate, generateId: () => string):
   const monthCount = countMonthsBetween(getYearMonth(previousStartDate), getYearMonth(startDate));
   const getCopiedSeriesId = memoize((_seriesId: string) => generateId());
 
-  function copyWorkItem(item: WorkItem): OccurrenceMove {
-    const occurrences = listOccurrences(job, item);
-    const [{ startDate: firstDate } = item] = occurrences;
+  /** `occurrences` are the items of one series by date, or one item that does not repeat. */
+  function copyOccurrences(occurrences: WorkItem[]): OccurrenceMove[] {
+    const firstDate = occurrences[0]?.startDate ?? previousStartDate;
     const shiftDate = createDateShift(occurrences, firstDate, addDays(firstDate, dayCount));
-    const seriesId = item.seriesId && getCopiedSeriesId(item.seriesId);
-    return {
-      item: { ...moveWorkItem(item, shiftDate(item.startDate)), id: generateId(), doneAt: null, seriesId },
-      previousMonth: addMonths(getWorkMonth(item), monthCount),
-    };
+    return occurrences.map((item) => {
+      const seriesId = item.seriesId && getCopiedSeriesId(item.seriesId);
+      return {
+        item: { ...moveWorkItem(item, shiftDate(item.startDate)), id: generateId(), doneAt: null, seriesId },
+        previousMonth: addMonths(getWorkMonth(item), monthCount),
+      };
+    });
   }
 
   function copyPayment({ enteredAmount, payday, settlement }: Payment): Payment {
@@ -57,7 +59,8 @@ export function copyJob(job: Job, startDate: IsoDate, generateId: () => string):
     };
   }
 
-  const moves = job.workItems.map(copyWorkItem);
+  const itemsBySeries = groupBy(sortWorkItems(job.workItems), (item) => item.seriesId ?? item.id);
+  const moves = Object.values(itemsBySeries).flatMap(copyOccurrences);
   const copy: Job = {
     ...job,
     id: generateId(),

@@ -51,7 +51,7 @@ export function listItemsInScope(job: Job, item: WorkItem, scope: SeriesScope): 
 }
 
 /** Returns every occurrence of the series of `item` by date, or `item` alone when it does not repeat. */
-export function listOccurrences(job: Job, item: WorkItem): WorkItem[] {
+function listOccurrences(job: Job, item: WorkItem): WorkItem[] {
   if (item.seriesId === null) return [item];
   return sortWorkItems(job.workItems.filter(({ seriesId }) => seriesId === item.seriesId));
 }

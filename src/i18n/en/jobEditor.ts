@@ -85,7 +85,7 @@ export const jobEditor = {
     units: { won: '₩', percent: '%' },
     percentInvalid: 'Enter a percentage above 0, up to 100.',
     newFee: 'The fee becomes {{amount}}',
-    remainder: '{{payday}}: {{amount}}',
+    remainder: 'Leaves {{amount}} ({{payday}})',
     receipts: 'Receipts',
   },
   repeat: {

@@ -87,7 +87,7 @@ export const jobEditor: typeof english = {
     units: { won: '원', percent: '%' },
     percentInvalid: '0보다 크고 100 이하인 비율을 입력해 주세요.',
     newFee: '작업비가 {{amount}}으로 바뀌어요',
-    remainder: '{{payday}} {{amount}}',
+    remainder: '나머지 {{amount}}은 {{payday}}',
     receipts: '입금 기록',
   },
   repeat: {

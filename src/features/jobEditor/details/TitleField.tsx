@@ -24,8 +24,11 @@ export function TitleField({ control, ...inputProps }: TitleFieldProps) {
         label={t('jobEditor.title')}
         placeholder={t('jobEditor.titlePlaceholder')}
         variant="title"
+        multiline
+        scrollEnabled={false}
         returnKeyType="next"
         submitBehavior="submit"
+        style={styles.input}
         value={value}
         onChangeText={onChange}
       />
@@ -36,4 +39,5 @@ export function TitleField({ control, ...inputProps }: TitleFieldProps) {
 
 const styles = StyleSheet.create({
   field: { paddingHorizontal: 4, paddingBottom: 2 },
+  input: { paddingTop: 8, paddingBottom: 6 },
 });

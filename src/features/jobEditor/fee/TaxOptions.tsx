@@ -1,7 +1,8 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 
 import { describeRefusal } from './describeFeeError';
-import { setVatMode, setWithholdingRate, type JobChange, type Refusal } from '../../../domain/jobFee';
+import { setVatMode, setWithholdingRate, type JobChange } from '../../../domain/jobFee';
 import { NONZERO_WITHHOLDING_RATES, type WithholdingRate } from '../../../domain/tax';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useStoreState } from '../../../store/useStore';
@@ -13,13 +14,14 @@ import type { DraftController } from '../useJobDraft';
 export function TaxOptions({ draft }: { draft: DraftController }) {
   const localization = useLocalization();
   const { defaultWithholdingRate } = useStoreState().settings;
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const [lastChange, setLastChange] = useState<JobChange | null>(null);
   const { t } = localization;
   const { job } = draft;
+  const refusal = isEqual(lastChange?.job, job) ? lastChange?.refusal : null;
   const refusalMessage = refusal && <FieldError message={describeRefusal(refusal, localization)} />;
 
   function applyChange(change: JobChange) {
-    setRefusal(change.refusal);
+    setLastChange(change);
     draft.setFields(change.job);
   }
 

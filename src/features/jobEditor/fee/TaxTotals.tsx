@@ -43,7 +43,7 @@ export function TaxTotals({ amounts, vatMode }: { amounts: TaxAmounts; vatMode: 
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 10, paddingTop: 2, paddingBottom: 10 },
+  container: { gap: 10, paddingTop: 4, paddingBottom: 10 },
   lines: { gap: 4 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

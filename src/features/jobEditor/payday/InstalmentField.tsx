@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PercentInput } from './PercentInput';
 import { AMOUNT_UNITS, type InstalmentAmount } from './useInstalmentAmount';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Card } from '../../../ui/Card';
 import { AmountInput } from '../../../ui/form/AmountInput';
 import { FieldError } from '../../../ui/form/FieldError';
-import { TextInput, type TextInputProps } from '../../../ui/form/TextInput';
+import type { TextInputProps } from '../../../ui/form/TextInput';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 
@@ -38,15 +39,7 @@ export function InstalmentField({ field, isWholeFee, summary, error, inputRef }:
             {joinDetails(label, isPercent && formatAmount(field.amount))}
           </Text>
           {isPercent ? (
-            <TextInput
-              {...inputProps}
-              ref={inputRef}
-              placeholder="0"
-              inputMode="decimal"
-              returnKeyType="done"
-              autoFocus
-              selectTextOnFocus
-            />
+            <PercentInput {...inputProps} ref={inputRef} autoFocus />
           ) : (
             <AmountInput {...inputProps} ref={inputRef} />
           )}

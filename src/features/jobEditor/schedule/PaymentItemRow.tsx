@@ -26,7 +26,7 @@ export function PaymentItemRow({ draft, payment, onOpenPanel }: PaymentItemRowPr
   const getScheduleType = useScheduleTypeLookup();
   const { t, formatAmount, formatMonth, formatPayday } = localization;
   const { id: paymentId, payday, settlement } = payment;
-  const { name, tone } = getScheduleType(payday?.typeId ?? 'payment');
+  const { name } = getScheduleType(payday?.typeId ?? 'payment');
   const paydayText = formatPayday(payday, currentDate);
   const progress = describePaymentProgress(draft.job, payment, currentDate, localization);
   const isOutstanding = getPaymentBalance(payment, draft.job.status).outstandingAmount > 0;
@@ -60,7 +60,7 @@ export function PaymentItemRow({ draft, payment, onOpenPanel }: PaymentItemRowPr
       trailingLabel={joinDetails(formatAmount(payment.netAmount), progress?.text)}
       checkbox={{
         label: t('jobEditor.schedule.markReceived', { item: `${name}, ${paydayText}` }),
-        tone: progress?.tone ?? tone,
+        tone: progress?.tone ?? 'expected',
         isChecked: !isOutstanding && !isEmptyPayment(payment),
         isDisabled: !isOutstanding && !uncheckChange,
         onChange: (isChecked) =>

@@ -4,6 +4,7 @@ import { AddItemChips } from './AddItemChips';
 import { PaymentItemRow } from './PaymentItemRow';
 import { WorkItemRow } from './WorkItemRow';
 import { listScheduleEntries, selectCurrentEntries } from '../../../domain/jobSchedule';
+import type { ScheduleType } from '../../../domain/scheduleType';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Button } from '../../../ui/Button';
 import { ListCard } from '../../../ui/ListCard';
@@ -25,6 +26,12 @@ export function ScheduleCard({ draft, onOpenPanel }: ScheduleCardProps) {
   const isCollapsible = entries.length > MAX_UNCOLLAPSED_ROW_COUNT;
   const visibleEntries =
     isCollapsible && !isExpanded ? selectCurrentEntries(entries, COLLAPSED_ROW_COUNT) : entries;
+
+  /** A collapsed list could hide the new item. */
+  function addItem(type: ScheduleType) {
+    setIsExpanded(entries.length >= MAX_UNCOLLAPSED_ROW_COUNT);
+    onOpenPanel({ kind: 'newItem', type });
+  }
 
   return (
     <ListCard>
@@ -52,10 +59,7 @@ export function ScheduleCard({ draft, onOpenPanel }: ScheduleCardProps) {
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}
-      <AddItemChips
-        isScheduleEmpty={entries.length === 0}
-        onAdd={(type) => onOpenPanel({ kind: 'newItem', type })}
-      />
+      <AddItemChips isScheduleEmpty={entries.length === 0} onAdd={addItem} />
     </ListCard>
   );
 }
