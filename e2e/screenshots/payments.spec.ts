@@ -58,7 +58,7 @@ defineScreenshots('payment-crowded', async ({ app, page, t, openApp, captureStat
     .click();
   await captureState('written-off');
 
-  await openApp('/jobs', { data: 'crowded', storage: 'full' });
+  await openApp('/jobs?filter=unpaid', { storage: 'full' });
   await markReceivedButton.click();
   await app.tapButton(t('payments.markReceived'), app.sheet);
   await app.sheet.getByText(t('common.saveFailed')).waitFor();

@@ -25,7 +25,8 @@ export function DepositMatchCard({ match, hasSender, isSelected, onPress }: Depo
   const styles = useStyles();
   const { t } = useLocalization();
   const { allocations, correctedRate, isFromClient } = match;
-  const title = joinDetails(match.client, t('deposits.match.paymentCount', { count: allocations.length }));
+  const countText = t('deposits.match.paymentCount', { count: allocations.length });
+  const title = joinDetails(match.client, allocations.length > 1 && countText) || countText;
   const senderText =
     hasSender && t(isFromClient ? 'deposits.match.sameSender' : 'deposits.match.otherSender');
   const rateText =

@@ -19,6 +19,7 @@ export function DepositResults({ form, depositAllocations, unpaidPayments }: Dep
   const { amount, senderName } = form;
   const { matches, manualSelection } = depositAllocations;
 
+  if (form.messageError) return null;
   if (amount === null) return <EmptyState title={t('deposits.intro')} message={t('deposits.introHint')} />;
   if (manualSelection.isSelecting) {
     return (

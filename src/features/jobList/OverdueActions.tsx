@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PaymentEntry } from '../../domain/entries';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../../ui/Button';
+import { useIsRowNarrow } from '../payments/useIsRowNarrow';
 
 export function OverdueActions({
   payment,
@@ -15,9 +16,10 @@ export function OverdueActions({
   onMarkReceived: () => void;
 }) {
   const { t } = useLocalization();
+  const isRowNarrow = useIsRowNarrow();
   const { title } = payment.job;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !isRowNarrow && styles.indentedRow]}>
       <Button
         label={t('payments.remind')}
         accessibilityLabel={t('payments.actionOnJob', { action: t('payments.remind'), title })}
@@ -40,7 +42,8 @@ export function OverdueActions({
 }
 
 const styles = StyleSheet.create({
-  // The left padding aligns the buttons with the title, after the avatar.
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingBottom: 14, paddingLeft: 52 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingBottom: 14 },
+  // Aligns the buttons with the title, after the avatar.
+  indentedRow: { paddingLeft: 52 },
   button: { flexGrow: 1 },
 });

@@ -18,7 +18,13 @@ export function OverdueNotice({ onPress }: { onPress: () => void }) {
 
   return (
     <View style={styles.container}>
-      <Notice icon={CircleAlert} tone="overdue" message={t('common.money.overdue')} value={formatAmount(overdueAmount)} onPress={onPress} />
+      <Notice
+        icon={CircleAlert}
+        tone="overdue"
+        message={t('common.money.overdue')}
+        value={formatAmount(overdueAmount)}
+        onPress={onPress}
+      />
     </View>
   );
 }

@@ -27,7 +27,9 @@ export function PagedJobList({ status, criteria, onOpenPayment }: PagedJobListPr
             <JobRow job={item} onOpenPayment={onOpenPayment} />
           </ListCardCell>
         )}
-        ListHeaderComponent={isUnfiltered ? <OverdueNotice onPress={() => criteria.setStatus('unpaid')} /> : null}
+        ListHeaderComponent={
+          isUnfiltered ? <OverdueNotice onPress={() => criteria.setStatus('unpaid')} /> : null
+        }
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
       />

@@ -7,6 +7,8 @@ import { Divider } from '../../ui/Divider';
 import { Text, type TextColor } from '../../ui/Text';
 import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/tokens';
 
+const MIN_TEN_DIGIT_AMOUNT = 1_000_000_000;
+
 interface AmountCardProps {
   label: string;
   /** Shown after `label`. */
@@ -34,11 +36,15 @@ export function AmountCard({ label, badge, footer, children }: PropsWithChildren
   );
 }
 
-/** A read-only amount at the size of `AmountInput`. */
+/** A read-only amount at the size of `AmountInput`, and smaller from ten digits so that it stays on one line. */
 export function LargeAmount({ amount, color }: { amount: number; color?: TextColor }) {
   const { formatAmount } = useLocalization();
   return (
-    <Text variant="amount" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+    <Text
+      variant={Math.abs(amount) < MIN_TEN_DIGIT_AMOUNT ? 'amount' : 'title'}
+      color={color}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+    >
       {formatAmount(amount)}
     </Text>
   );

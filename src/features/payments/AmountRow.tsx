@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { JobMarker } from './JobMarker';
 import type { JobSummary } from '../../domain/entries';
-import { Avatar } from '../../ui/Avatar';
 import { Text, type TextColor } from '../../ui/Text';
 import { Touchable, type TouchableProps } from '../../ui/Touchable';
 
@@ -15,7 +15,7 @@ export interface AmountRowTexts {
 
 interface AmountRowProps extends AmountRowTexts, Pick<TouchableProps, 'role' | 'aria-checked'> {
   job: JobSummary;
-  /** Drawn inside the touch target. Defaults to the job's avatar; pass `null` for none. */
+  /** Drawn inside the touch target. Defaults to a `JobMarker`; pass `null` for none. */
   icon?: ReactNode;
   onPress: () => void;
   onLongPress?: () => void;
@@ -28,7 +28,7 @@ export function AmountRow({
   amountText,
   statusText,
   statusColor,
-  icon = <Avatar content={job.client || job.title} tone={job.color} />,
+  icon = <JobMarker job={job} />,
   onPress,
   ...touchableProps
 }: AmountRowProps) {
@@ -40,24 +40,26 @@ export function AmountRow({
       {...touchableProps}
     >
       {icon}
-      <View style={styles.columns}>
-        <View style={styles.titleColumn}>
-          <Text weight="semibold" numberOfLines={2}>
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text weight="semibold" numberOfLines={2} style={styles.leadingText}>
             {job.title}
           </Text>
-          {details ? (
-            <Text variant="caption" color="secondary" numberOfLines={2}>
-              {details}
-            </Text>
-          ) : null}
+          <Text weight="semibold" isTabular style={styles.trailingText}>
+            {amountText}
+          </Text>
         </View>
-        <View style={styles.amountColumn}>
-          {amountText ? (
-            <Text weight="semibold" align="right" isTabular>
-              {amountText}
-            </Text>
-          ) : null}
-          <Text variant="caption" weight="semibold" color={statusColor} align="right">
+        <View style={styles.line}>
+          <Text variant="caption" color="secondary" numberOfLines={2} style={styles.leadingText}>
+            {details}
+          </Text>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color={statusColor}
+            align="right"
+            style={styles.trailingText}
+          >
             {statusText}
           </Text>
         </View>
@@ -68,8 +70,9 @@ export function AmountRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12 },
-  // The amount moves below the title when it would leave the title less than its `flexBasis`.
-  columns: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 4 },
-  titleColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-  amountColumn: { maxWidth: '100%', marginLeft: 'auto' },
+  lines: { flex: 1 },
+  // `trailingText` moves to its own line when it would leave `leadingText` less than its `flexBasis`.
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  leadingText: { flexGrow: 1, flexShrink: 1, flexBasis: '32%' },
+  trailingText: { marginLeft: 'auto' },
 });

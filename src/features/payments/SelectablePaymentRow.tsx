@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AmountRow } from './AmountRow';
 import { describePaymentRow } from './describePayment';
+import { useIsRowNarrow } from './useIsRowNarrow';
 import type { PaymentEntry } from '../../domain/entries';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useStoreState } from '../../store/useStore';
@@ -16,6 +17,7 @@ interface SelectablePaymentRowProps {
 /** A payment row that is itself a checkbox. */
 export function SelectablePaymentRow({ payment, isSelected, onToggle }: SelectablePaymentRowProps) {
   const texts = describePaymentRow(payment, useStoreState().currentDate, useLocalization());
+  const isRowNarrow = useIsRowNarrow();
   return (
     <AmountRow
       {...texts}
@@ -23,7 +25,7 @@ export function SelectablePaymentRow({ payment, isSelected, onToggle }: Selectab
       aria-checked={isSelected}
       job={payment.job}
       icon={
-        <View style={styles.indicator}>
+        <View style={!isRowNarrow && styles.indicator}>
           <CheckIndicator isChecked={isSelected} tone={payment.job.color} />
         </View>
       }

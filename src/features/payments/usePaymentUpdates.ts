@@ -22,7 +22,8 @@ export function usePaymentUpdates() {
   const showToastAfterRender = useToastAfterRender();
 
   function showUndoToast(message: string, updates: readonly PaymentUpdate[]): void {
-    const revertUpdates = () => executeCommand(revertPaymentUpdates, updates, { message: t('payments.toasts.reverted') });
+    const revertUpdates = () =>
+      executeCommand(revertPaymentUpdates, updates, { message: t('payments.toasts.reverted') });
     showToastAfterRender({ message, action: { label: t('common.undo'), onPress: revertUpdates } });
   }
 

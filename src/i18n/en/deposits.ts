@@ -6,7 +6,7 @@ export const deposits = {
   messagePlaceholder: 'Paste your bank’s deposit text or alert here',
   paste: 'Paste bank message',
   intro: 'Which jobs did it pay for?',
-  introHint: 'Paste the message or type the amount, and I’ll find them. The message isn’t saved.',
+  introHint: 'Paste the message or type the amount. The message isn’t saved.',
   errors: {
     emptyClipboard: 'Nothing to paste. Copy the bank’s message first, or type the amount above.',
     withdrawal: 'That’s a withdrawal. Paste a deposit message, or type the amount above.',

@@ -15,7 +15,7 @@ export const jobList: typeof english = {
   },
   empty: {
     open: '진행 중인 작업이 없어요',
-    unpaid: '받을 돈을 모두 받았어요',
+    unpaid: '지금은 받을 돈이 없어요',
     paid: '입금이 끝난 작업이 아직 없어요',
     noResults: '찾는 작업이 없어요',
     noResultsHint: '다른 단어나 초성으로 찾아보세요.',
