@@ -78,7 +78,7 @@ export const room = {
     purchased: '{{name}} is yours',
   },
   arrange: {
-    hint: 'Drag a prop up into the room, or tap to select it.',
+    hint: 'Drag a prop into the room, or tap it.',
     dropHint: 'Drop it here to put it away.',
     stored: 'in storage',
     placeHint: 'Puts it in a free spot',

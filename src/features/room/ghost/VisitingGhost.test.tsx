@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { failCommits } from '../../../../dev/fakes/sqlite';
+import { pressTwiceBeforeRender } from '../../../../dev/testing/pressTwiceBeforeRender';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
 async function renderRoomAfterCatches(catchCount: number) {
@@ -17,6 +18,14 @@ test('pays 10 jelly a catch outside the daily cap', async () => {
 
   expect(screen.getByRole('button', { name: /^25 jelly/ })).toBeOnTheScreen();
   expect(screen.getByText('5 / 20')).toBeOnTheScreen();
+});
+
+test('pays once for a double tap', async () => {
+  await renderRoomAfterCatches(0);
+
+  await pressTwiceBeforeRender(await screen.findByRole('button', { name: 'Catch the ghost' }));
+
+  expect(screen.getByRole('button', { name: /^15 jelly/ })).toBeOnTheScreen();
 });
 
 test('shows the catches that are left', async () => {

@@ -2,6 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import type { FakeDeviceOptions } from '../../../../dev/fakes/createFakeServices';
 import { failCommits } from '../../../../dev/fakes/sqlite';
+import { pressButtons } from '../../../../dev/testing/pressButtons';
+import { pressTwiceBeforeRender } from '../../../../dev/testing/pressTwiceBeforeRender';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { createStoreWithJelly } from '../../../../dev/testing/roomFixtures';
 
@@ -14,7 +16,6 @@ async function renderShop(deviceOptions?: FakeDeviceOptions) {
   return {
     services,
     user,
-    pressButton: async (name: string) => user.press(await screen.findByRole('button', { name })),
     async advanceClock(localTime: string) {
       services.clock.setNow(localTime);
       await act(() => jest.advanceTimersByTime(60_000));
@@ -23,40 +24,46 @@ async function renderShop(deviceOptions?: FakeDeviceOptions) {
 }
 
 test('charges nothing for a preview', async () => {
-  const { pressButton } = await renderShop();
+  await renderShop();
 
-  await pressButton('Lucky pouch, 20 jelly');
-  await pressButton('Back to the shop');
+  await pressButtons('Lucky pouch, 20 jelly', 'Back to the shop');
 
   expect(screen.getByRole('button', { name: /^50 jelly/ })).toBeOnTheScreen();
 });
 
 test('buys a prop from a category', async () => {
-  const { user, pressButton } = await renderShop();
+  const { user } = await renderShop();
 
   await user.press(await screen.findByRole('radio', { name: 'Furniture' }));
-  await pressButton('Floor lamp, 25 jelly');
-  await pressButton('Buy for 25 jelly');
-  await pressButton('Back to the shop');
+  await pressButtons('Floor lamp, 25 jelly', 'Buy for 25 jelly', 'Back to the shop');
 
   expect(screen.getByRole('button', { name: 'Floor lamp, Owned' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^25 jelly/ })).toBeOnTheScreen();
 });
 
-test('says how much jelly is missing', async () => {
-  const { pressButton } = await renderShop();
+test('charges once for a double tap', async () => {
+  await renderShop();
+  await pressButtons('Lucky pouch, 20 jelly');
 
-  await pressButton('Folding screen, 90 jelly');
+  await pressTwiceBeforeRender(screen.getByRole('button', { name: 'Buy for 20 jelly' }));
+
+  expect(screen.getByRole('button', { name: /^30 jelly/ })).toBeOnTheScreen();
+});
+
+test('says how much jelly is missing', async () => {
+  await renderShop();
+
+  await pressButtons('Folding screen, 90 jelly');
 
   expect(screen.getByText('You need 40 more jelly.')).toBeOnTheScreen();
 });
 
 test('keeps the jelly when the purchase cannot be saved', async () => {
-  const { services, pressButton } = await renderShop();
-  await pressButton('Lucky pouch, 20 jelly');
+  const { services } = await renderShop();
+  await pressButtons('Lucky pouch, 20 jelly');
   failCommits(services.sqlite);
 
-  await pressButton('Buy for 20 jelly');
+  await pressButtons('Buy for 20 jelly');
 
   expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^50 jelly/ })).toBeOnTheScreen();
@@ -80,21 +87,18 @@ test('opens the next sale at Korean midnight', async () => {
 });
 
 test('acceptance check 10: an owned seasonal prop is still placeable after its sale', async () => {
-  const { pressButton, advanceClock } = await renderShop(LAST_SEOLLAL_MINUTE);
-  await pressButton('Lucky pouch, 20 jelly');
-  await pressButton('Buy for 20 jelly');
-  await pressButton('Arrange it');
-  await pressButton('Put away');
+  const { advanceClock } = await renderShop(LAST_SEOLLAL_MINUTE);
+  await pressButtons('Lucky pouch, 20 jelly', 'Buy for 20 jelly', 'Arrange it', 'Put away');
 
   await advanceClock('2027-02-28T07:00');
-  await pressButton('Lucky pouch, in storage');
+  await pressButtons('Lucky pouch, in storage');
 
   expect(screen.getByRole('button', { name: 'Lucky pouch, row 3, column 4' })).toBeOnTheScreen();
 });
 
 test('acceptance check 10: an unowned seasonal prop is not purchasable after its sale', async () => {
-  const { pressButton, advanceClock } = await renderShop(LAST_SEOLLAL_MINUTE);
-  await pressButton('Shield kite, 30 jelly');
+  const { advanceClock } = await renderShop(LAST_SEOLLAL_MINUTE);
+  await pressButtons('Shield kite, 30 jelly');
 
   await advanceClock('2027-02-28T07:00');
 

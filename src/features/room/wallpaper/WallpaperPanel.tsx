@@ -28,7 +28,8 @@ export function WallpaperPanel({ wallpaperId, height }: { wallpaperId: string; h
 
   return (
     <View style={styles.panel}>
-      <TileStrip maxHeight={height - PANEL_FOOTER_HEIGHT}>
+      {/* The key scrolls the strip back to its start, where a new drawing appears. */}
+      <TileStrip key={drawings.length} maxHeight={height - PANEL_FOOTER_HEIGHT}>
         {[...drawings, ...patterns].map(({ id, pixels, name }) => (
           <Tile
             key={id}
