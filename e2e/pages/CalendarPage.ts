@@ -34,8 +34,8 @@ export class CalendarPage {
     return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
-  async swipeMonth(direction: 'next' | 'previous') {
-    const liftFinger = await (direction === 'next' ? this.dragFinger(320, 60) : this.dragFinger(60, 320));
+  async swipeToPreviousMonth() {
+    const liftFinger = await this.dragFinger(60, 320);
     await liftFinger();
   }
 }

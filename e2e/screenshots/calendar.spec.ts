@@ -28,6 +28,7 @@ defineScreenshots('calendar', async ({ app, t, formatLongDate, formatYearMonth, 
   await app.tapButton(t('common.back'));
   await app.tap(app.sheet.getByRole('checkbox').first());
   await app.sheet.getByRole('alert').waitFor();
+  await app.sheet.getByRole('alert').waitFor({ state: 'hidden' });
   await captureState('day-item-done');
 });
 
@@ -41,6 +42,7 @@ defineScreenshots('calendar-crowded', async ({ app, formatLongDate, openApp, cap
 defineScreenshots('calendar-empty', async ({ app, formatLongDate, openApp, captureState }) => {
   const calendar = new CalendarPage(app);
   await openApp('/', { data: 'empty' });
+  await app.page.getByRole('alert').waitFor({ state: 'hidden' });
   await captureState('first-launch');
   await calendar.openDay(formatLongDate(CURRENT_DATE, CURRENT_DATE));
   await captureState('day');

@@ -43,10 +43,15 @@ async function listCalendars(): Promise<EventCalendar[]> {
 }
 
 function findDefaultCalendar(calendars: ExpoCalendar[]): ExpoCalendar | undefined {
-  const writableCalendars = calendars.filter((calendar) => calendar.allowsModifications);
-  // `getDefaultCalendarSync` throws on Android, and on iOS when no calendar is writable.
-  if (Platform.OS === 'ios' && writableCalendars.length > 0) return getDefaultCalendarSync();
-  return writableCalendars.find((calendar) => calendar.isPrimary);
+  if (Platform.OS === 'android') {
+    return calendars.find((calendar) => calendar.isPrimary && calendar.allowsModifications);
+  }
+  try {
+    return getDefaultCalendarSync();
+  } catch {
+    // iOS throws when the device has no default calendar.
+    return undefined;
+  }
 }
 
 async function listDeviceEvents(
@@ -83,8 +88,9 @@ async function updateEvent(event: DeviceEvent, details: EventDetails): Promise<D
 
   const timing = convertTimingToNative(details);
   // iOS applies `allDay` after the dates, and an all-day event drops the time of a date assigned to it.
-  if (Platform.OS === 'ios' && nativeEvent.allDay && !timing.allDay)
+  if (Platform.OS === 'ios' && nativeEvent.allDay && !timing.allDay) {
     await nativeEvent.update({ allDay: false });
+  }
   // Unchanged timing is not written, so that the event keeps its own time zone.
   const isTimingUnchanged = isEqual(timing, convertTimingToNative(event));
   await nativeEvent.update({ title: details.title, ...(!isTimingUnchanged && timing) });

@@ -1,13 +1,15 @@
 import type { ExpoCalendarEvent } from 'expo-calendar';
-import { DateTime } from 'luxon';
+import { DateTime, Settings } from 'luxon';
 import { Platform } from 'react-native';
 
-import { addDays, getClockTime, getLocalDate } from '../domain/dates';
+import { addDays } from '../domain/dates';
 import type { EventTiming } from '../domain/deviceEvent';
 
 // expo-calendar passes all-day events through in each platform's own form:
 // - Android: from UTC midnight to the UTC midnight after the last day, with the time zone `UTC`.
 // - iOS: from local midnight to 23:59:59 on the last day, with no time zone.
+
+const MILLISECONDS_PER_MINUTE = 60_000;
 
 type NativeTiming = Pick<ExpoCalendarEvent, 'startDate' | 'endDate' | 'allDay'> & { timeZone?: string };
 
@@ -28,16 +30,23 @@ export function convertTimingToNative({ startDate, endDate, startTime, endTime }
 }
 
 export function convertNativeToTiming({ startDate, endDate, allDay }: NativeTiming): EventTiming {
-  const zone = allDay && Platform.OS === 'android' ? 'UTC' : 'default';
+  const isUtc = allDay && Platform.OS === 'android';
   const startMillis = new Date(startDate).getTime();
   // One millisecond before the end is on the last day in both all-day forms.
   const endMillis = new Date(endDate).getTime() - (allDay ? 1 : 0);
-  const start = DateTime.fromMillis(startMillis, { zone });
-  const end = DateTime.fromMillis(Math.max(startMillis, endMillis), { zone });
+  const start = getWallClock(startMillis, isUtc);
+  const end = getWallClock(Math.max(startMillis, endMillis), isUtc);
   return {
-    startDate: getLocalDate(start),
-    endDate: getLocalDate(end),
-    startTime: allDay ? null : getClockTime(start),
-    endTime: allDay ? null : getClockTime(end),
+    startDate: start.date,
+    endDate: end.date,
+    startTime: allDay ? null : start.time,
+    endTime: allDay ? null : end.time,
   };
+}
+
+/** Runs twice per event, so it builds no luxon `DateTime`. */
+function getWallClock(millis: number, isUtc: boolean) {
+  const offsetMinutes = isUtc ? 0 : Settings.defaultZone.offset(millis);
+  const isoText = new Date(millis + offsetMinutes * MILLISECONDS_PER_MINUTE).toISOString();
+  return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 }

@@ -68,7 +68,8 @@ export function applyTimingChanges(timing: DraftTiming, changes: Partial<DraftTi
   const nextTiming = { ...timing, ...changes };
   const start = parseWallClock(timing.startDate, timing.startTime);
   const durationMs = parseWallClock(timing.endDate, timing.endTime).diff(start).toMillis();
-  if (durationMs < 0 || changes.endDate || changes.endTime) return nextTiming;
+  const wasInvalid = durationMs < 0 && !timing.isAllDay;
+  if (wasInvalid || changes.endDate || changes.endTime) return nextTiming;
 
   const nextEnd = parseWallClock(nextTiming.startDate, nextTiming.startTime).plus(durationMs);
   return { ...nextTiming, endDate: getLocalDate(nextEnd), endTime: getClockTime(nextEnd) };

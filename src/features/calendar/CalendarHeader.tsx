@@ -22,7 +22,7 @@ export function CalendarHeader({ yearMonth, onMonthChange, onPressMonth }: Calen
   const { t, formatShortMonth, formatYearMonth } = useLocalization();
   const { width, fontScale } = useWindowDimensions();
   const title =
-    width / fontScale >= MIN_WIDTH_FOR_FULL_MONTH_NAME
+    width / Math.min(fontScale, MAX_COMPACT_FONT_SCALE) >= MIN_WIDTH_FOR_FULL_MONTH_NAME
       ? formatYearMonth(yearMonth)
       : t('dates.yearMonth', { year: getYear(yearMonth), month: formatShortMonth(yearMonth) });
 

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -44,18 +45,20 @@ export function CalendarScreen() {
         <WeekdayHeader firstWeekday={firstWeekday} />
         <MonthPager
           yearMonth={visibleMonth}
-          renderPage={(yearMonth, size) => (
+          renderPage={(yearMonth, size, isSwiping) => (
             <MonthPage
               {...size}
               {...getCoveredCorner({ hasAddButton: hasJobs, hasTodayButton: yearMonth !== currentMonth })}
               yearMonth={yearMonth}
               deviceEvents={calendarAccess.events}
-              onSelectDate={openDay}
+              onSelectDate={isSwiping ? noop : openDay}
             />
           )}
           onMonthChange={showMonth}
         />
-        {visibleMonth !== currentMonth && <TodayButton onPress={() => showMonth(currentMonth)} />}
+        {visibleMonth !== currentMonth && (
+          <TodayButton isBesideAddButton={hasJobs} onPress={() => showMonth(currentMonth)} />
+        )}
       </View>
       {!hasJobs && <FirstJobPrompt onPress={openNewJob} />}
       <FloatingAddButton label={t('common.addJob')} onPress={openNewJob} />

@@ -34,5 +34,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.roomBackground,
   },
-  message: { flex: 1 },
+  message: { flex: 1, maxWidth: 180 },
 }));

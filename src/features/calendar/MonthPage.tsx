@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { getGridFontScale } from './grid/gridMetrics';
 import { MonthGrid } from './grid/MonthGrid';
 import type { GridSize } from './grid/monthLayout';
 import { getCalendarRecords } from '../../database/queries/calendarRecords';
@@ -9,7 +10,6 @@ import type { DeviceEvent } from '../../domain/deviceEvent';
 import { buildMonthModel } from '../../domain/monthModel';
 import { useQuery } from '../../store/useQuery';
 import { useStoreState } from '../../store/useStore';
-import { MAX_COMPACT_FONT_SCALE } from '../../ui/theme/tokens';
 
 interface MonthPageProps extends Omit<GridSize, 'fontScale'> {
   yearMonth: YearMonth;
@@ -34,7 +34,7 @@ export function MonthPage({
     [yearMonth, firstWeekday, records, deviceEvents, currentDate],
   );
 
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COMPACT_FONT_SCALE);
+  const fontScale = getGridFontScale(useWindowDimensions().fontScale, width);
   const size = useMemo(
     () => ({ width, height, coveredWidth, coveredHeight, fontScale }),
     [width, height, coveredWidth, coveredHeight, fontScale],

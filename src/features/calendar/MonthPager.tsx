@@ -16,7 +16,7 @@ interface PageSize {
 
 interface MonthPagerProps {
   yearMonth: YearMonth;
-  renderPage: (yearMonth: YearMonth, size: PageSize) => ReactNode;
+  renderPage: (yearMonth: YearMonth, size: PageSize, isSwiping: boolean) => ReactNode;
   onMonthChange: (yearMonth: YearMonth) => void;
 }
 
@@ -53,7 +53,7 @@ export function MonthPager({ yearMonth, renderPage, onMonthChange }: MonthPagerP
             position={position}
             isCurrent={index === pageIndex}
           >
-            {renderPage(addMonths(originMonth, index), size)}
+            {renderPage(addMonths(originMonth, index), size, isSwiping)}
           </SlidingPage>
         ))}
       </View>

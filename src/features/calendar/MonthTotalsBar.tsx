@@ -12,6 +12,9 @@ import { Text } from '../../ui/Text';
 import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/Touchable';
 
+/** Three amounts of nine digits do not fit on one line. */
+const MIN_COMPACT_AMOUNT = 100_000_000;
+
 export function MonthTotalsBar({ yearMonth }: { yearMonth: YearMonth }) {
   const { t } = useLocalization();
   const { currentDate } = useStoreState();
@@ -41,6 +44,7 @@ export function MonthTotalsBar({ yearMonth }: { yearMonth: YearMonth }) {
       {overdueTotals.map((total) => (
         <Total key={total.label} {...total} color="overdue" onPress={openUnpaidJobs} />
       ))}
+      {overdueTotals.length === 0 && <View style={styles.total} />}
     </View>
   );
 }
@@ -53,7 +57,7 @@ interface TotalProps {
 }
 
 function Total({ label, amount, color, onPress }: TotalProps) {
-  const { formatAmount, formatNumber } = useLocalization();
+  const { formatAmount, formatCompactAmount, formatNumber } = useLocalization();
   return (
     <Touchable label={`${label}, ${formatAmount(amount)}`} style={styles.total} onPress={onPress}>
       <View style={styles.labelRow}>
@@ -75,15 +79,15 @@ function Total({ label, amount, color, onPress }: TotalProps) {
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.amount}
       >
-        {formatNumber(amount)}
+        {amount < MIN_COMPACT_AMOUNT ? formatNumber(amount) : formatCompactAmount(amount)}
       </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, paddingHorizontal: SCREEN_MARGIN + 4 },
-  total: { minWidth: 80, minHeight: MIN_TOUCH_SIZE },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, paddingHorizontal: SCREEN_MARGIN + 4 },
+  total: { flexGrow: 1, minWidth: 76, minHeight: MIN_TOUCH_SIZE },
   labelRow: { flexDirection: 'row', alignItems: 'center' },
   label: { fontSize: 12, lineHeight: 16 },
   amount: { fontSize: 16, lineHeight: 22 },

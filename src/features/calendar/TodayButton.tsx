@@ -11,12 +11,21 @@ const BUTTON_GAP = 8;
 /** The width that this button and the add button cover at the right of their parent. */
 export const TODAY_BUTTON_INSET = FLOATING_BUTTON_INSET + BUTTON_GAP + BUTTON_WIDTH;
 
-/** Floats to the left of the add button. */
-export function TodayButton({ onPress }: { onPress: () => void }) {
+interface TodayButtonProps {
+  isBesideAddButton: boolean;
+  onPress: () => void;
+}
+
+/** Floats in the bottom right corner of its parent. */
+export function TodayButton({ isBesideAddButton, onPress }: TodayButtonProps) {
   const styles = useStyles();
   const { t } = useLocalization();
   return (
-    <Touchable label={t('calendar.goToToday')} style={styles.button} onPress={onPress}>
+    <Touchable
+      label={t('calendar.goToToday')}
+      style={[styles.button, isBesideAddButton && styles.besideAddButton]}
+      onPress={onPress}
+    >
       <Text weight="semibold" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {t('dates.today')}
       </Text>
@@ -27,7 +36,7 @@ export function TodayButton({ onPress }: { onPress: () => void }) {
 const useStyles = createThemedStyles((colors) => ({
   button: {
     position: 'absolute',
-    right: FLOATING_BUTTON_INSET + BUTTON_GAP,
+    right: SCREEN_MARGIN,
     bottom: (FLOATING_BUTTON_INSET + SCREEN_MARGIN - MIN_TOUCH_SIZE) / 2,
     width: BUTTON_WIDTH,
     height: MIN_TOUCH_SIZE,
@@ -39,4 +48,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.raisedSurface,
     boxShadow: SHADOWS.raised,
   },
+  besideAddButton: { right: FLOATING_BUTTON_INSET + BUTTON_GAP },
 }));

@@ -35,6 +35,6 @@ export function DayActions({ canAddEvent, onAddEvent, onAddItem }: DayActionsPro
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1, paddingHorizontal: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1, paddingHorizontal: 6 },
 });

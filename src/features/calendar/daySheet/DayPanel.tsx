@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DayActions } from './DayActions';
 import { DayPaymentSections } from './DayPaymentSections';
@@ -11,14 +11,17 @@ import { listAgendaEntries } from '../../../domain/calendarEntries';
 import { isDateInRange, type IsoDate } from '../../../domain/dates';
 import { listDayPayments } from '../../../domain/dayPayments';
 import { getHolidays } from '../../../domain/holidays';
+import { joinDetails } from '../../../i18n/joinDetails';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useQuery } from '../../../store/useQuery';
 import { useStoreState } from '../../../store/useStore';
 import { Badge } from '../../../ui/Badge';
-import { EmptyState } from '../../../ui/EmptyState';
+import { Card } from '../../../ui/Card';
+import { CatImage } from '../../../ui/CatImage';
 import { ListCard } from '../../../ui/ListCard';
 import { Notice } from '../../../ui/Notice';
 import { SheetPanel } from '../../../ui/sheet/SheetPanel';
+import { Text } from '../../../ui/Text';
 import { CalendarAccessNotice } from '../../deviceCalendar/CalendarAccessNotice';
 import type { CalendarAccess } from '../../deviceCalendar/useDeviceCalendar';
 
@@ -56,11 +59,9 @@ export function DayPanel({ date, calendarAccess, onAddItem, onCheckPayment, onOp
       }
     >
       {holidayNames.length > 0 && (
-        <View style={styles.holidays}>
-          {holidayNames.map((name) => (
-            <Badge key={name} label={name} tone="overdue" />
-          ))}
-        </View>
+        <Text weight="semibold" color="overdue" style={styles.holidays}>
+          {joinDetails(...holidayNames)}
+        </Text>
       )}
       {entries.length > 0 && (
         <ListCard>
@@ -74,7 +75,14 @@ export function DayPanel({ date, calendarAccess, onAddItem, onCheckPayment, onOp
         </ListCard>
       )}
       <DayPaymentSections dayPayments={dayPayments} onCheckPayment={onCheckPayment} onOpenJob={openJob} />
-      {entries.length + dayPayments.length === 0 && <EmptyState title={t('calendar.day.empty')} />}
+      {entries.length + dayPayments.length === 0 && (
+        <Card style={styles.emptyCard}>
+          <CatImage scale={2} />
+          <Text color="secondary" style={styles.emptyMessage}>
+            {t('calendar.day.empty')}
+          </Text>
+        </Card>
+      )}
       <CalendarAccessNotice access={calendarAccess} />
       {calendarAccess.status === 'undetermined' && (
         <Notice
@@ -89,5 +97,7 @@ export function DayPanel({ date, calendarAccess, onAddItem, onCheckPayment, onOp
 }
 
 const styles = StyleSheet.create({
-  holidays: { alignItems: 'flex-start', gap: 4, paddingHorizontal: 4 },
+  holidays: { marginTop: -8, paddingHorizontal: 4 },
+  emptyCard: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  emptyMessage: { flex: 1 },
 });

@@ -21,7 +21,7 @@ export const MonthGrid = memo(function MonthGrid({ model, size, onSelectDate }: 
   const entryText = createEntryText(localization, model.currentDate);
 
   return (
-    <View style={{ width: size.width, height: size.height }}>
+    <View testID="month-grid" style={{ width: size.width, height: size.height }}>
       {layOutMonth(model, size, localization.language).map((week, weekIndex) => (
         <WeekRow
           key={weekIndex}
@@ -31,7 +31,7 @@ export const MonthGrid = memo(function MonthGrid({ model, size, onSelectDate }: 
           entryText={entryText}
           onSelectDate={onSelectDate}
         >
-          <WeekChips week={week} entryText={entryText} />
+          <WeekChips week={week} fontScale={size.fontScale} entryText={entryText} />
         </WeekRow>
       ))}
     </View>

@@ -4,21 +4,35 @@ import { StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-na
 import type { EntryText } from './entryText';
 import { CHIP_HEIGHT, DAY_HEADER_HEIGHT, LANE_HEIGHT } from './gridMetrics';
 import type { WeekLayout } from './monthLayout';
-import { BANNER_TEXT_INSET, useChipStyles, useChipStylesByTone } from './useChipStyles';
+import { useChipStyles, useChipStylesByTone } from './useChipStyles';
 import type { Overflow } from './weekOverflow';
 import { isBanner, type Segment } from './weekSegments';
 import type { CalendarEntry } from '../../../domain/calendarEntries';
 import { DAYS_PER_WEEK } from '../../../domain/dates';
 import { Icon } from '../../../ui/Icon';
 import type { ToneName } from '../../../ui/theme/colors';
-import { MAX_COMPACT_FONT_SCALE } from '../../../ui/theme/tokens';
 
-const NO_BREAK_SPACE = '\u00a0';
+const SHORT_ASCII_WORD_PATTERN = /^([!-~]{1,3}) /;
+
+interface WeekChipsProps {
+  week: WeekLayout;
+  fontScale: number;
+  entryText: EntryText;
+}
 
 /** The chips, bars and banners over a week. A month has up to a hundred, so each is one bare `Text`. */
-export function WeekChips({ week, entryText }: { week: WeekLayout; entryText: EntryText }) {
+export function WeekChips({ week, fontScale, entryText }: WeekChipsProps) {
   const chipStyles = useChipStyles();
   const stylesByTone = useChipStylesByTone();
+
+  /** `text` wraps and its frame hides the lines that do not fit, which clips it without an ellipsis. */
+  function renderText(key: string, text: string, style: StyleProp<TextStyle>) {
+    return (
+      <Text key={key} maxFontSizeMultiplier={Math.max(1, fontScale)} textBreakStrategy="simple" style={style}>
+        {text}
+      </Text>
+    );
+  }
 
   function renderSegment(segment: Segment) {
     const { content, columnIndex, columnCount } = segment;
@@ -26,7 +40,7 @@ export function WeekChips({ week, entryText }: { week: WeekLayout; entryText: En
     const frame = getFrame(segment, week.height);
     if (content.kind === 'holiday') return renderText(key, content.name, [chipStyles.holiday, frame]);
 
-    const text = entryText.formatChip(content, columnCount * week.columnWidth - BANNER_TEXT_INSET);
+    const text = entryText.formatChip(content, columnCount * week.columnWidth);
     if (content.kind === 'receipt' && content.amount > 0) {
       return (
         <View key={key} style={[chipStyles.receipt, frame]}>
@@ -40,9 +54,11 @@ export function WeekChips({ week, entryText }: { week: WeekLayout; entryText: En
       chipStyles.banner,
       columnCount === 1 && chipStyles.narrowBanner,
     ];
-    // Text with no space wraps after the last character that fits, and the frame hides the second line.
-    const unbrokenText = text.replace(/\s/g, NO_BREAK_SPACE);
-    return renderText(key, unbrokenText, [stylesByTone[getEntryTone(content)], bannerStyle, frame]);
+    return renderText(key, joinShortFirstWord(text), [
+      stylesByTone[getEntryTone(content)],
+      bannerStyle,
+      frame,
+    ]);
   }
 
   function renderOverflow({ columnIndex, laneIndex, hiddenCount }: Overflow) {
@@ -62,12 +78,9 @@ export function WeekChips({ week, entryText }: { week: WeekLayout; entryText: En
   );
 }
 
-function renderText(key: string, text: string, style: StyleProp<TextStyle>) {
-  return (
-    <Text key={key} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} textBreakStrategy="simple" style={style}>
-      {text}
-    </Text>
-  );
+/** Inserts a no-break space, so that `1:1 coaching` is not clipped to `1:1`. */
+function joinShortFirstWord(text: string): string {
+  return text.replace(SHORT_ASCII_WORD_PATTERN, '$1\u00a0');
 }
 
 /** Uses percentages of the week, which hold at every font scale. */

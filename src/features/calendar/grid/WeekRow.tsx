@@ -6,15 +6,10 @@ import type { WeekLayout } from './monthLayout';
 import { getDayOfMonth, type IsoDate } from '../../../domain/dates';
 import type { CalendarDay, MonthModel } from '../../../domain/monthModel';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
-import {
-  FONT_FAMILY,
-  FONT_WEIGHTS,
-  MAX_COMPACT_FONT_SCALE,
-  RADII,
-  TYPOGRAPHY,
-} from '../../../ui/theme/tokens';
+import { FONT_FAMILY, FONT_WEIGHTS, RADII, TYPOGRAPHY } from '../../../ui/theme/tokens';
 
 const DAY_NUMBER_SIZE = 22;
+const ADJACENT_DAY_ALPHA_HEX = '60';
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 interface WeekRowProps {
@@ -27,7 +22,7 @@ interface WeekRowProps {
 
 /**
  * Seven days that share one `Pressable`, which is the costliest part of a month to mount. A day records that a
- * touch started on it and lets the touch bubble. For a screen reader, each day is a button of its own.
+ * touch started on it and lets the touch bubble. For a screen reader or a keyboard, each day is its own button.
  */
 export function WeekRow({
   model,
@@ -46,9 +41,14 @@ export function WeekRow({
     return false;
   }
 
+  function getDayStyle({ date }: CalendarDay) {
+    if (date === pressedDate) return [styles.day, styles.pressedDay];
+    return date.startsWith(model.yearMonth) ? styles.day : [styles.day, styles.adjacentDay];
+  }
+
   function getNumberStyle({ date, kind }: CalendarDay) {
     if (date === model.currentDate) return [styles.today, { width: DAY_NUMBER_SIZE * fontScale }];
-    return date.startsWith(model.yearMonth) ? styles[kind] : styles.adjacentMonth;
+    return date.startsWith(model.yearMonth) ? styles[kind] : styles.adjacentNumber;
   }
 
   return (
@@ -64,14 +64,16 @@ export function WeekRow({
         <View
           key={columnIndex}
           accessible
+          focusable
           role="button"
           aria-label={entryText.describeDay(day)}
           accessibilityActions={ACTIVATE_ACTIONS}
-          style={day.date === pressedDate ? [styles.day, styles.pressedDay] : styles.day}
+          style={getDayStyle(day)}
           onAccessibilityAction={() => onSelectDate(day.date)}
+          onClick={() => onSelectDate(day.date)}
           onStartShouldSetResponder={() => recordTouch(day.date)}
         >
-          <Text maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={getNumberStyle(day)}>
+          <Text maxFontSizeMultiplier={Math.max(1, fontScale)} style={getNumberStyle(day)}>
             {getDayOfMonth(day.date)}
           </Text>
         </View>
@@ -93,11 +95,12 @@ const DAY_NUMBER_STYLE = {
 const useStyles = createThemedStyles((colors) => ({
   week: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
   day: { flex: 1, alignItems: 'center', paddingTop: 3 },
+  adjacentDay: { backgroundColor: colors.fill + ADJACENT_DAY_ALPHA_HEX },
   pressedDay: { borderRadius: RADII.badge, backgroundColor: colors.border },
   weekday: { ...DAY_NUMBER_STYLE, color: colors.text },
   saturday: { ...DAY_NUMBER_STYLE, color: colors.saturday },
   holiday: { ...DAY_NUMBER_STYLE, color: colors.tones.overdue.text },
-  adjacentMonth: { ...DAY_NUMBER_STYLE, fontWeight: FONT_WEIGHTS.regular, color: colors.secondaryText },
+  adjacentNumber: { ...DAY_NUMBER_STYLE, fontWeight: FONT_WEIGHTS.regular, color: colors.secondaryText },
   today: {
     ...DAY_NUMBER_STYLE,
     overflow: 'hidden',

@@ -1,17 +1,29 @@
 import { memoize } from 'es-toolkit';
 
-import { estimateChipTextWidth } from './gridMetrics';
+import { BANNER_TEXT_INSET, estimateChipTextWidth } from './gridMetrics';
 import type { CalendarEntry, PaydayEntry } from '../../../domain/calendarEntries';
-import { countDaysBetween, type IsoDate } from '../../../domain/dates';
+import {
+  countDaysBetween,
+  getDayOfMonth,
+  getWeekdayIndex,
+  getYear,
+  getYearMonth,
+  type IsoDate,
+  type YearMonth,
+} from '../../../domain/dates';
 import type { CalendarDay } from '../../../domain/monthModel';
 import { joinDetails } from '../../../i18n/joinDetails';
 import type { Localization } from '../../../i18n/localization';
+
+/** A longer amount, such as `1234만`, fits a chip only without the won sign. */
+const MAX_SIGNED_AMOUNT_LENGTH = 4;
 
 export type EntryText = ReturnType<typeof createEntryText>;
 
 /** Words the entries of one month. A payday is translated once, however many days and weeks it covers. */
 export function createEntryText(localization: Localization, currentDate: IsoDate) {
-  const { t, language, formatAmount, formatCompactAmount, formatLongDate, formatPayday } = localization;
+  const { t, language, formatAmount, formatCompactAmount, formatMonth, formatPayday, formatWeekday } =
+    localization;
 
   const getPaydayParts = memoize(({ payday, payments, amount, state, endDate }: PaydayEntry) => ({
     period: payday.kind === 'exact' ? t(`common.money.${state}`) : formatPayday(payday, endDate),
@@ -35,10 +47,15 @@ export function createEntryText(localization: Localization, currentDate: IsoDate
     return `${direction} ${formatAmount(Math.abs(entry.amount))}`;
   }
 
+  function formatChipAmount(amount: number): string {
+    const text = formatCompactAmount(amount);
+    return text.length > MAX_SIGNED_AMOUNT_LENGTH ? text : `₩${text}`;
+  }
+
   /** Returns the most detailed text that fits `width`. */
   function formatBanner(entry: PaydayEntry, width: number): string {
     const { period, subject, total } = getPaydayParts(entry);
-    const compactTotal = `₩${formatCompactAmount(entry.amount)}`;
+    const compactTotal = formatChipAmount(entry.amount);
     const candidates = [
       describePayday(entry),
       joinDetails(period, `${subject} ${total}`),
@@ -46,20 +63,30 @@ export function createEntryText(localization: Localization, currentDate: IsoDate
       joinDetails(period, compactTotal),
       total,
     ];
-    return candidates.find((text) => estimateChipTextWidth(text) <= width) ?? compactTotal;
+    return (
+      candidates.find((text) => estimateChipTextWidth(text) <= width - BANNER_TEXT_INSET) ?? compactTotal
+    );
   }
 
   function formatChip(entry: CalendarEntry, width: number): string {
     if (entry.kind === 'receipt') return formatCompactAmount(entry.amount);
     if (entry.kind !== 'payday') return describeEntry(entry);
-    return entry.payday.kind === 'exact'
-      ? `₩${formatCompactAmount(entry.amount)}`
-      : formatBanner(entry, width);
+    return entry.payday.kind === 'exact' ? formatChipAmount(entry.amount) : formatBanner(entry, width);
   }
+
+  /** The long date with `%weekday` and `%day` left open. Translating each day takes a fifth of a month's render. */
+  const getDateTemplate = memoize((yearMonth: YearMonth): string => {
+    const template = t('dates.longDate', { month: formatMonth(yearMonth), weekday: '%weekday', day: '%day' });
+    const year = getYear(yearMonth);
+    return year === getYear(currentDate) ? template : t('dates.withYear', { date: template, year });
+  });
 
   /** What a screen reader announces: the date and everything on it, including what "+N" hides. */
   function describeDay({ date, holidays, entries }: CalendarDay): string {
-    const parts = [formatLongDate(date, currentDate)];
+    const dateText = getDateTemplate(getYearMonth(date))
+      .replace('%weekday', formatWeekday(getWeekdayIndex(date)))
+      .replace('%day', String(getDayOfMonth(date)));
+    const parts = [dateText];
     if (date === currentDate) parts.push(t('dates.today'));
     for (const holiday of holidays) parts.push(holiday.name[language]);
     for (const entry of entries) parts.push(describeEntry(entry));

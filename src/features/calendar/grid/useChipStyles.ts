@@ -4,9 +4,6 @@ import { CHIP_HEIGHT } from './gridMetrics';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { FONT_FAMILY, TYPOGRAPHY } from '../../../ui/theme/tokens';
 
-/** The margins, borders and padding on both sides of a banner's text. */
-export const BANNER_TEXT_INSET = 16;
-
 const BANNER_BORDER_ALPHA_HEX = '80';
 
 const TEXT_STYLE = { ...TYPOGRAPHY.chip, fontFamily: FONT_FAMILY, includeFontPadding: false } as const;
@@ -26,6 +23,7 @@ export const useChipStylesByTone = createThemedStyles((colors) =>
 
 export const useChipStyles = createThemedStyles((colors) => ({
   banner: {
+    marginHorizontal: 2,
     paddingLeft: 6,
     borderWidth: 1,
     borderStyle: 'dashed',
