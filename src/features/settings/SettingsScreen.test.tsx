@@ -9,7 +9,7 @@ import { getSettings } from '../../database/queries/settings';
 beforeAll(mockAnimatedRef);
 
 test.each([
-  ['Theme, Same as phone', 'Dark', { colorScheme: 'dark' }],
+  ['Theme, System', 'Dark', { colorScheme: 'dark' }],
   ['Week starts on, Sunday', 'Monday', { firstWeekday: 'monday' }],
   ['Default withholding, 3.3%', '2.2%', { defaultWithholdingRate: 'business2Percent' }],
 ])('changes "%s" to %s', async (rowName, optionName, expectedSettings) => {
@@ -24,7 +24,7 @@ test.each([
 test('applies a new language at once', async () => {
   const { user } = await renderApp({ url: '/settings' });
 
-  await user.press(await screen.findByRole('button', { name: 'Language, Same as phone' }));
+  await user.press(await screen.findByRole('button', { name: 'Language, System' }));
   await user.press((await findSheet()).getByRole('radio', { name: '한국어' }));
 
   expect(screen.getByRole('button', { name: '언어, 한국어' })).toBeOnTheScreen();

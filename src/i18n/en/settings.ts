@@ -1,7 +1,7 @@
 export const settings = {
   sections: { jobs: 'Jobs', schedule: 'Calendar and reminders', display: 'Display', data: 'Your data' },
   name: 'Name',
-  followDevice: 'Same as phone',
+  followDevice: 'System',
   language: 'Language',
   theme: { title: 'Theme', light: 'Light', dark: 'Dark' },
   firstWeekday: 'Week starts on',

@@ -3,7 +3,7 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   sections: { jobs: '작업', schedule: '달력과 알림', display: '화면', data: '내 데이터' },
   name: '이름',
-  followDevice: '휴대폰 설정대로',
+  followDevice: '시스템 설정',
   language: '언어',
   theme: { title: '테마', light: '밝게', dark: '어둡게' },
   firstWeekday: '한 주의 시작',

@@ -2,8 +2,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
+import { formatShortYearMonth } from './formatShortYearMonth';
 import { IncomeChart } from './IncomeChart';
-import { addMonths, getYear, getYearMonth, type YearMonth } from '../../../domain/dates';
+import { addMonths, getYearMonth, type YearMonth } from '../../../domain/dates';
 import { CHART_MONTH_COUNT, listChartMonths } from '../../../domain/income/chartMonths';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useStoreState } from '../../../store/useStore';
@@ -23,11 +24,10 @@ interface ChartPagerProps {
 
 /** The chart page that contains `selectedMonth`. The arrows and a swipe move the selection by one page. */
 export function ChartPager({ selectedMonth, onSelect, onOpenMonthPicker }: ChartPagerProps) {
-  const { t, formatShortMonth } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const months = listChartMonths(selectedMonth, getYearMonth(useStoreState().currentDate));
-  const monthNames = months.map((yearMonth) =>
-    t('dates.yearMonth', { year: getYear(yearMonth), month: formatShortMonth(yearMonth) }),
-  );
+  const monthNames = months.map((yearMonth) => formatShortYearMonth(yearMonth, localization));
   const rangeText = `${monthNames[0]} – ${monthNames.at(-1)}`;
 
   function changePage(step: number) {

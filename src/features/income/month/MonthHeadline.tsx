@@ -15,7 +15,7 @@ interface MonthHeadlineProps {
 
 /** A past month is compared with the month before it. Any other month is followed by the next one's forecast. */
 export function MonthHeadline({ yearMonth, totals, onSelectMonth }: MonthHeadlineProps) {
-  const { t, formatAmount, formatMonth } = useLocalization();
+  const { t, formatAmount, formatMonth, formatShortMonth } = useLocalization();
   const { currentDate } = useStoreState();
   const period = useMonthName(yearMonth);
   const currentMonth = getYearMonth(currentDate);
@@ -30,7 +30,7 @@ export function MonthHeadline({ yearMonth, totals, onSelectMonth }: MonthHeadlin
 
   function formatComparison(): string {
     const difference = totals.receivedAmount - adjacentTotals.receivedAmount;
-    const values = { period: formatMonth(adjacentMonth), amount: formatAmount(Math.abs(difference)) };
+    const values = { period: formatShortMonth(adjacentMonth), amount: formatAmount(Math.abs(difference)) };
     if (difference === 0) return t('income.month.receivedSame', values);
     return t(difference > 0 ? 'income.month.receivedMore' : 'income.month.receivedLess', values);
   }

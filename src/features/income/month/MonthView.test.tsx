@@ -54,7 +54,7 @@ test('opens at the current month with its three totals', async () => {
 test.each([
   ['2027-02', '₩900,000 is expected in March'],
   ['2027-03', 'Nothing is expected in April yet'],
-  ['2027-01', 'You received ₩400,000 more than in December'],
+  ['2027-01', '₩400,000 more received than in Dec'],
 ])('captions %s with "%s"', async (yearMonth, expectedCaption) => {
   await openIncome(`/income?month=${yearMonth}`);
 

@@ -52,6 +52,8 @@ export function ScheduleTypeRow({ scheduleType, onPress, onMove }: ScheduleTypeR
         ]}
         style={styles.handle}
         onAccessibilityAction={({ nativeEvent }) => onMove(nativeEvent.actionName === 'moveUp' ? -1 : 1)}
+        // Without this handler, a VoiceOver double tap sends a touch that starts a drag and never ends it.
+        onAccessibilityTap={onPress}
         onPressIn={startDrag}
       >
         <Icon icon={GripVertical} color="secondary" />
