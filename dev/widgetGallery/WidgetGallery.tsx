@@ -1,7 +1,5 @@
-import './widgetGallery.css';
-
 import { mapValues } from 'es-toolkit';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { getGlanceStyle } from './glanceStyle';
 import { loadGalleryData, type GalleryState } from './loadGalleryData';
@@ -29,8 +27,9 @@ export function WidgetGallery({ services }: { services: Services }) {
 
   useEffect(() => {
     void loadGalleryData(services).then((data) => {
-      setStates(data.states);
       setImageUrls(mapValues(data.images, (bytes) => URL.createObjectURL(new Blob([bytes.slice()]))));
+      // In a transition React waits for the stylesheet, which the measurement of text needs.
+      startTransition(() => setStates(data.states));
     });
   }, [services]);
 
@@ -62,6 +61,7 @@ export function WidgetGallery({ services }: { services: Services }) {
   if (!state) return null;
   return (
     <main className={`widget-gallery ${colorScheme}`}>
+      <link rel="stylesheet" href="/widgetGallery.css" precedence="default" />
       <h1>Widget gallery</h1>
       <p>
         An approximation. These are the view trees of the real layouts, drawn with CSS. A phone draws them
