@@ -56,7 +56,7 @@ export function renderWidget<Name extends WidgetName>(
     return dependencies.renderContent({ content: entry.content, family, colors, views });
   }
 
-  const { Root, Stack, Label } = platformViews;
+  const { Root, Stack, Label, Picture } = platformViews;
   const isOnLockScreen = family.startsWith('accessory');
   // Without a snapshot the language is unknown, so the text is in both where two lines fit.
   const hasOneLine = family === 'accessoryInline' || family === 'accessoryCircular';
@@ -66,6 +66,7 @@ export function renderWidget<Name extends WidgetName>(
   return (
     <Root url={appUrl} fill={isOnLockScreen ? 'transparent' : colors.surface} inset={4}>
       <Stack alignX="center" gap={2}>
+        {snapshot && !isOnLockScreen && <Picture imageName={catImageName} size={44} />}
         {lines.map((text) => (
           <Label key={text} text={text} size={13} weight="semibold" color={color} overflow="wrap" />
         ))}
