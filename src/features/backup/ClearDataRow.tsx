@@ -8,9 +8,11 @@ import { useServices } from '../../services/services';
 import { Avatar } from '../../ui/Avatar';
 import { ListRow } from '../../ui/ListRow';
 import { showToast } from '../../ui/toast/showToast';
+import { useDestructiveConfirmation } from '../../ui/useDestructiveConfirmation';
 
 export function ClearDataRow({ isDisabled, runTask }: { isDisabled: boolean; runTask: RunTask }) {
   const { dialogs } = useServices();
+  const confirmAction = useDestructiveConfirmation();
   const { t } = useLocalization();
   const shareBackup = useBackupExport(runTask);
 
@@ -30,15 +32,12 @@ export function ClearDataRow({ isDisabled, runTask }: { isDisabled: boolean; run
 
   async function confirmClear(): Promise<void> {
     if (!(await offerBackup())) return;
-    const actionId = await dialogs.showDialog({
+    const isConfirmed = await confirmAction({
       title: t('backup.clear.question'),
       message: t('backup.clear.questionMessage'),
-      actions: [
-        { id: 'cancel', label: t('common.cancel'), style: 'cancel' },
-        { id: 'clear', label: t('backup.clear.confirm'), style: 'destructive' },
-      ],
+      actionLabel: t('backup.clear.confirm'),
     });
-    if (actionId !== 'clear') return;
+    if (!isConfirmed) return;
     await runTask('clear', async (context) => {
       clearAllData(context);
       showToast({ message: t('backup.clear.done') });

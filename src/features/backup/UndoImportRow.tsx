@@ -4,11 +4,11 @@ import { undoImport } from './undoImport';
 import type { RunTask } from './useBackupTask';
 import type { UndoSnapshot } from '../../database/queries/backups';
 import { useLocalization } from '../../i18n/useLocalization';
-import { useServices } from '../../services/services';
 import { useStoreState } from '../../store/useStore';
 import { Avatar } from '../../ui/Avatar';
 import { ListRow } from '../../ui/ListRow';
 import { showToast } from '../../ui/toast/showToast';
+import { useDestructiveConfirmation } from '../../ui/useDestructiveConfirmation';
 
 interface UndoImportRowProps {
   snapshot: UndoSnapshot;
@@ -17,20 +17,17 @@ interface UndoImportRowProps {
 }
 
 export function UndoImportRow({ snapshot, isDisabled, runTask }: UndoImportRowProps) {
-  const { dialogs } = useServices();
+  const confirmAction = useDestructiveConfirmation();
   const { t, formatDate } = useLocalization();
   const date = formatDate(snapshot.importDate, useStoreState().currentDate);
 
   async function confirmUndo(): Promise<void> {
-    const actionId = await dialogs.showDialog({
+    const isConfirmed = await confirmAction({
       title: t('backup.undo.question'),
       message: t('backup.undo.questionMessage', { date }),
-      actions: [
-        { id: 'cancel', label: t('common.cancel'), style: 'cancel' },
-        { id: 'undo', label: t('backup.undo.confirm'), style: 'destructive' },
-      ],
+      actionLabel: t('backup.undo.confirm'),
     });
-    if (actionId !== 'undo') return;
+    if (!isConfirmed) return;
     await runTask('undo', async (context) => {
       await undoImport(context);
       showToast({ message: t('backup.undo.done') });
