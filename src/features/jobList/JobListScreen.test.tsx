@@ -73,7 +73,7 @@ test('acceptance check 4: an unreceived payment for the middle of the previous m
 test('shows each job with its net, its most urgent state and the amount left', async () => {
   await renderJobList();
 
-  const rows = await screen.findAllByRole('button', { name: /₩/ });
+  const rows = await screen.findAllByRole('button', { name: /₩[\d,]+, / });
 
   expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
     'Menu board, ₩600,000, Received Jan 25',
