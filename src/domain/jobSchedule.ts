@@ -1,4 +1,4 @@
-import { clamp, sortBy } from 'es-toolkit';
+import { clamp, sortBy, union } from 'es-toolkit';
 
 import type { Job } from './job';
 import type { Payment } from './payment';
@@ -18,11 +18,13 @@ export function listScheduleEntries(job: Job): ScheduleEntry[] {
   ]);
 }
 
-/** Returns `entryCount` consecutive entries, from the first unfinished one where enough follow it. */
+/** Returns `entryCount` consecutive entries from the first unfinished one, and the next payment that is owed. */
 export function selectCurrentEntries(entries: ScheduleEntry[], entryCount: number): ScheduleEntry[] {
-  const unfinishedIndex = entries.findIndex((entry) =>
-    entry.kind === 'workItem' ? entry.item.doneAt === null : !isSettled(entry.payment),
-  );
-  const startIndex = clamp(unfinishedIndex, 0, Math.max(0, entries.length - entryCount));
-  return entries.slice(startIndex, startIndex + entryCount);
+  const startIndex = clamp(entries.findIndex(isUnfinished), 0, Math.max(0, entries.length - entryCount));
+  const nextPayments = entries.filter((entry) => entry.kind === 'payment' && isUnfinished(entry)).slice(0, 1);
+  return union(entries.slice(startIndex, startIndex + entryCount), nextPayments);
+}
+
+function isUnfinished(entry: ScheduleEntry): boolean {
+  return entry.kind === 'workItem' ? entry.item.doneAt === null : !isSettled(entry.payment);
 }

@@ -105,7 +105,7 @@ export const jobEditor = {
     feeBases: { occurrence: 'Each time', month: 'Per month', job: 'Whole job' },
     amounts: { occurrence: 'Fee each time', month: 'Fee per month' },
     payday: 'Payday for {{month}}',
-    paydayHint: 'Later months follow suit',
+    paydayHint: 'Same for later months',
     replaceFee: 'Replace the {{amount}} fee',
     total_one: '{{amount}} in {{count}} monthly payment',
     total_other: '{{amount}} in {{count}} monthly payments',

@@ -14,6 +14,9 @@ import { MIN_TOUCH_SIZE } from '../../../ui/theme/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import type { DraftController } from '../useJobDraft';
 
+/** A longer amount does not fit a small phone at the largest text size. */
+const MAX_LARGE_AMOUNT_LENGTH = 11;
+
 interface FeeCardProps {
   draft: DraftController;
   error: string | null;
@@ -47,6 +50,7 @@ export function FeeCard({ draft, error, inputRef, onChooseEntryMode }: FeeCardPr
         ref={inputRef}
         label={t('jobEditor.fee.label')}
         value={draft.feeText}
+        variant={draft.feeText.length > MAX_LARGE_AMOUNT_LENGTH ? 'title' : 'amount'}
         error={error}
         onChangeText={draft.setFeeText}
       />

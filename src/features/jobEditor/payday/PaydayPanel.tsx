@@ -1,6 +1,5 @@
 import Split from 'lucide-react-native/icons/split';
 import { useState, type PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { describeSplit } from './describeSplit';
 import { InstalmentField } from './InstalmentField';
@@ -12,9 +11,9 @@ import { getJobFee, type Job } from '../../../domain/job';
 import type { Payment } from '../../../domain/payment';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useStoreState } from '../../../store/useStore';
-import { Button } from '../../../ui/Button';
 import { SheetPanel } from '../../../ui/sheet/SheetPanel';
 import { PanelActions } from '../PanelActions';
+import { PanelHeaderButton } from '../PanelHeaderButton';
 import type { ItemPanelProps } from '../schedule/itemPanelProps';
 import { TypeChips } from '../schedule/TypeChips';
 import { useRequiredInput } from '../useRequiredInput';
@@ -52,12 +51,9 @@ export function PaydayPanel({
       title={t('jobEditor.payday.title')}
       accessory={
         !isAmountVisible && (
-          <Button
+          <PanelHeaderButton
             label={t('jobEditor.payday.split')}
             icon={Split}
-            variant="secondary"
-            size="small"
-            style={styles.splitButton}
             onPress={() => setIsAmountVisible(true)}
           />
         )
@@ -89,7 +85,3 @@ export function PaydayPanel({
     </SheetPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  splitButton: { marginLeft: 'auto', marginRight: -4 },
-});

@@ -1,7 +1,8 @@
 import type { IsoDate } from '../../../domain/dates';
-import { getJobColor, type Job } from '../../../domain/job';
-import { getPaymentBalance, type Payment } from '../../../domain/payment';
+import type { Job } from '../../../domain/job';
+import type { Payment } from '../../../domain/payment';
 import { isEmptyPayment } from '../../../domain/paymentAmounts';
+import { createPaymentEntry } from '../../../domain/paymentEntry';
 import type { Localization } from '../../../i18n/localization';
 import type { ToneName } from '../../../ui/theme/colors';
 import { describePaymentStatus } from '../../payments/describePayment';
@@ -20,17 +21,12 @@ export function describePaymentProgress(
       : { text: t('jobEditor.schedule.nothingLeft'), tone: 'neutral' };
   }
 
-  const balance = getPaymentBalance(payment, job.status);
-  const entry = {
-    ...payment,
-    ...balance,
-    job: { ...job, color: getJobColor(job, null), client: job.clientName },
-  };
+  const entry = createPaymentEntry(job, payment);
   const status = describePaymentStatus(entry, currentDate, localization);
-  if (balance.paidAmount > 0 && balance.outstandingAmount > 0) {
+  if (entry.paidAmount > 0 && entry.outstandingAmount > 0) {
     return {
       ...status,
-      text: t('payments.status.amountLeft', { amount: formatAmount(balance.outstandingAmount) }),
+      text: t('payments.status.amountLeft', { amount: formatAmount(entry.outstandingAmount) }),
     };
   }
   return status.tone === 'expected' ? null : status;

@@ -1,7 +1,6 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet, View } from 'react-native';
 
 import type { WorkItem } from '../../../domain/workItem';
@@ -10,11 +9,9 @@ import { Chip } from '../../../ui/Chip';
 import { describeItemTimes } from '../schedule/describeWorkItem';
 import { useScheduleTypeLookup } from '../useScheduleTypeLookup';
 
-export type ItemStep = 'date' | 'details' | 'endDate' | 'repeat';
-
 interface ItemOptionChipsProps {
   item: WorkItem;
-  onOpenStep: (step: ItemStep) => void;
+  onOpenStep: (step: 'details' | 'endDate') => void;
 }
 
 /** The optional parts of `item`. A chip shows its value once it has one. */
@@ -49,9 +46,6 @@ export function ItemOptionChips({ item, onOpenStep }: ItemOptionChipsProps) {
           onPress={() => onOpenStep(step)}
         />
       ))}
-      {item.seriesId === null && (
-        <Chip label={t('jobEditor.repeat.title')} icon={Repeat} onPress={() => onOpenStep('repeat')} />
-      )}
     </View>
   );
 }

@@ -1,9 +1,10 @@
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 
 import { DayAgenda } from './DayAgenda';
 import { EndDatePanel } from './EndDatePanel';
 import { ItemDetailFields } from './ItemDetailFields';
-import { ItemOptionChips, type ItemStep } from './ItemOptionChips';
+import { ItemOptionChips } from './ItemOptionChips';
 import { useWorkItemForm } from './useWorkItemForm';
 import { SERIES_SCOPES } from '../../../domain/series';
 import { moveWorkItem, suggestItemDate, type WorkItem } from '../../../domain/workItem';
@@ -13,10 +14,13 @@ import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SheetPanel } from '../../../ui/sheet/SheetPanel';
 import { BusyDatePicker } from '../BusyDatePicker';
 import { PanelActions } from '../PanelActions';
+import { PanelHeaderButton } from '../PanelHeaderButton';
 import { RepeatPanel } from '../repeat/RepeatPanel';
 import { useSeriesForm } from '../repeat/useSeriesForm';
 import type { ItemPanelProps } from '../schedule/itemPanelProps';
 import { TypeChips } from '../schedule/TypeChips';
+
+type ItemStep = 'date' | 'details' | 'endDate' | 'repeat';
 
 interface WorkItemPanelProps extends ItemPanelProps {
   /** The item to change. Without it, the panel adds one. */
@@ -91,7 +95,20 @@ export function WorkItemPanel({
       );
     case 'date':
       return (
-        <SheetPanel key={step} title={t('jobEditor.item.title')} footer={footer}>
+        <SheetPanel
+          key={step}
+          title={t('jobEditor.item.title')}
+          accessory={
+            values.seriesId === null && (
+              <PanelHeaderButton
+                label={t('jobEditor.repeat.title')}
+                icon={Repeat}
+                onPress={() => setStep(isValid ? 'repeat' : 'details')}
+              />
+            )
+          }
+          footer={footer}
+        >
           <TypeChips
             typeId={values.typeId}
             onChange={(id) => form.setFields({ typeId: id })}
@@ -102,10 +119,7 @@ export function WorkItemPanel({
             selectedDate={values.startDate}
             onSelect={(startDate) => form.setFields(moveWorkItem(values, startDate))}
           />
-          <ItemOptionChips
-            item={values}
-            onOpenStep={(nextStep) => setStep(nextStep === 'repeat' && !isValid ? 'details' : nextStep)}
-          />
+          <ItemOptionChips item={values} onOpenStep={setStep} />
           <DayAgenda job={job} item={values} />
         </SheetPanel>
       );
