@@ -8,7 +8,7 @@ import {
 import { useLocalization } from '../../i18n/useLocalization';
 import { useServices } from '../../services/services';
 import { useExecuteCommand } from '../../store/useExecuteCommand';
-import { useToastAfterRender } from '../../ui/toast/useToastAfterRender';
+import { showToast } from '../../ui/toast/showToast';
 
 export function sumSavedReceipts(updates: readonly PaymentUpdate[]): number {
   return sumBy(updates, ({ change }) => (change.kind === 'saveReceipt' ? change.receipt.amount : 0));
@@ -19,12 +19,11 @@ export function usePaymentUpdates() {
   const executeCommand = useExecuteCommand();
   const { haptics } = useServices();
   const { t, formatAmount } = useLocalization();
-  const showToastAfterRender = useToastAfterRender();
 
   function showUndoToast(message: string, updates: readonly PaymentUpdate[]): void {
     const revertUpdates = () =>
       executeCommand(revertPaymentUpdates, updates, { message: t('payments.toasts.reverted') });
-    showToastAfterRender({ message, action: { label: t('common.undo'), onPress: revertUpdates } });
+    showToast({ message, action: { label: t('common.undo'), onPress: revertUpdates } });
   }
 
   /** Stores `update` and offers Undo. Returns false when the write fails. */
@@ -42,7 +41,7 @@ export function usePaymentUpdates() {
     return isCommitted;
   }
 
-  /** Offers Undo for `markReceived`. It is a separate step because a sheet's toast closes with the sheet. */
+  /** Offers Undo for `markReceived`. It is a separate step because it follows the confirmation. */
   function showReceivedToast(updates: readonly PaymentUpdate[]): void {
     const message =
       updates.length === 1
