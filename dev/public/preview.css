@@ -15,7 +15,7 @@ textarea {
 }
 
 /* Approximates the system's large-text setting. react-native-web marks each root text node with `dir`. */
-[data-text-size='large'] [dir='auto']:not([role='tablist'] *) {
+[data-text-size='large'] [dir='auto']:not([role='tablist'] *, [data-testid='month-grid'] *) {
   zoom: 1.25;
 }
 

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDateRollover } from './useDateRollover';
@@ -9,15 +10,25 @@ import { useReminderSync } from '../reminders/useReminderSync';
 import { useDailyOpenJelly } from '../room/useDailyOpenJelly';
 import { useWidgetSync } from '../widgets/useWidgetSync';
 
+/** Clears the tab bar and the add button above it, or a screen's footer. */
+const TOAST_BOTTOM_MARGIN = 144;
+
 export function RootLayout() {
   const backgroundColor = useColors().background;
-  const topInset = useSafeAreaInsets().top;
   return (
     <>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
-      <ToastHost topOffset={topInset + 8} />
+      <ScreenToastHost />
       <BackgroundTasks />
     </>
+  );
+}
+
+function ScreenToastHost() {
+  const bottomInset = useSafeAreaInsets().bottom;
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  return (
+    <ToastHost position="bottom" bottomOffset={Math.max(bottomInset, keyboardHeight) + TOAST_BOTTOM_MARGIN} />
   );
 }
 

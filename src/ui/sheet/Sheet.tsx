@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useColors } from '../theme/useColors';
+import { drawVisibleToast } from '../toast/showToast';
 import { ToastHost } from '../toast/ToastHost';
 
 interface SheetProps {
@@ -37,11 +38,17 @@ export function Sheet({ children, onClose }: SheetProps) {
       <RNHostView matchContents={{ vertical: true }}>
         <GestureHandlerRootView key={presentationCount} style={styles.root}>
           {panel}
-          {isPresented && <ToastHost topOffset={8} />}
+          {isPresented && <SheetToastHost />}
         </GestureHandlerRootView>
       </RNHostView>
     </BottomSheet>
   );
+}
+
+/** Hands its toast to the screen's host when the sheet closes, so that a confirmation or Undo is not lost. */
+function SheetToastHost() {
+  useEffect(() => drawVisibleToast, []);
+  return <ToastHost topOffset={8} />;
 }
 
 /** Keeps the last panel during the closing animation. `presentationCount` resets its state at each opening. */

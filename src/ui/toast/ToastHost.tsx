@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { View } from 'react-native';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastProps } from 'react-native-toast-message';
 
 import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../Button';
@@ -17,8 +17,8 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 /** Where `showToast` draws. When several are mounted, the latest one is used. */
-export function ToastHost({ topOffset }: { topOffset: number }) {
-  return <Toast config={TOAST_CONFIG} type="app" topOffset={topOffset} />;
+export function ToastHost(placement: Pick<ToastProps, 'position' | 'topOffset' | 'bottomOffset'>) {
+  return <Toast config={TOAST_CONFIG} type="app" avoidKeyboard={false} {...placement} />;
 }
 
 function ToastView({

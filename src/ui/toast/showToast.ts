@@ -12,11 +12,28 @@ export interface ToastOptions {
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 
+let visibleToast: ToastOptions | null = null;
+
 export function showToast(options: ToastOptions): void {
-  const visibilityTime = options.action || options.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  // The same event can close a sheet. Waiting a frame sends the toast to the `ToastHost` that remains.
-  requestAnimationFrame(() => {
-    Toast.show({ type: 'app', visibilityTime, props: options });
-    AccessibilityInfo.announceForAccessibility(options.message);
+  visibleToast = options;
+  drawVisibleToast();
+  AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+/** Draws the toast that has not been hidden yet, if there is one, in the topmost `ToastHost`. */
+export function drawVisibleToast(): void {
+  if (!visibleToast) return;
+  Toast.show({
+    type: 'app',
+    props: visibleToast,
+    visibilityTime:
+      visibleToast.action || visibleToast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    onHide: createHideHandler(visibleToast),
   });
+}
+
+function createHideHandler(toast: ToastOptions): () => void {
+  return () => {
+    if (visibleToast === toast) visibleToast = null;
+  };
 }
