@@ -20,11 +20,7 @@ export class App {
   async open(path = '/', options: Partial<PreviewOptions> = {}) {
     const parameters = new URLSearchParams({ ...DEFAULT_OPTIONS, ...options });
     await this.page.goto(`${path}${path.includes('?') ? '&' : '?'}${parameters}`);
-    await this.page
-      .getByRole('heading')
-      .or(this.page.getByRole('button'))
-      .first()
-      .waitFor();
+    await this.page.getByRole('heading').or(this.page.getByRole('button')).first().waitFor();
   }
 
   async tap(locator: Locator) {
