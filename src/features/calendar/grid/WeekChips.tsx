@@ -37,7 +37,7 @@ export function WeekChips({ week, fontScale, entryText }: WeekChipsProps) {
   function renderSegment(segment: Segment) {
     const { content, columnIndex, columnCount } = segment;
     const key = `${content.key}:${columnIndex}`;
-    const frame = getFrame(segment, week.height);
+    const frame = getFrame(segment, week.columnWidth, fontScale);
     if (content.kind === 'holiday') return renderText(key, content.name, [chipStyles.holiday, frame]);
 
     const text = entryText.formatChip(content, columnCount * week.columnWidth);
@@ -64,7 +64,8 @@ export function WeekChips({ week, fontScale, entryText }: WeekChipsProps) {
   function renderOverflow({ columnIndex, laneIndex, hiddenCount }: Overflow) {
     const frame = getFrame(
       { columnIndex, columnCount: 1, laneIndex: laneIndex ?? 0, laneCount: 1 },
-      week.height,
+      week.columnWidth,
+      fontScale,
     );
     const style = laneIndex === null ? chipStyles.overflowInHeader : chipStyles.overflowInLane;
     return renderText(`overflow:${columnIndex}`, `+${hiddenCount}`, [frame, style]);
@@ -83,21 +84,18 @@ function joinShortFirstWord(text: string): string {
   return text.replace(SHORT_ASCII_WORD_PATTERN, '$1\u00a0');
 }
 
-/** Uses percentages of the week, which hold at every font scale. */
+/** Returns the position and size in points. */
 function getFrame(
   { columnIndex, columnCount, laneIndex, laneCount }: Omit<Segment, 'content'>,
-  weekHeight: number,
+  columnWidth: number,
+  fontScale: number,
 ) {
   return {
-    left: formatPercentage(columnIndex / DAYS_PER_WEEK),
-    right: formatPercentage(1 - (columnIndex + columnCount) / DAYS_PER_WEEK),
-    top: formatPercentage((DAY_HEADER_HEIGHT + laneIndex * LANE_HEIGHT) / weekHeight),
-    height: formatPercentage((CHIP_HEIGHT + (laneCount - 1) * LANE_HEIGHT) / weekHeight),
+    left: columnIndex * columnWidth * fontScale,
+    right: (DAYS_PER_WEEK - columnIndex - columnCount) * columnWidth * fontScale,
+    top: (DAY_HEADER_HEIGHT + laneIndex * LANE_HEIGHT) * fontScale,
+    height: (CHIP_HEIGHT + (laneCount - 1) * LANE_HEIGHT) * fontScale,
   };
-}
-
-function formatPercentage(fraction: number): `${number}%` {
-  return `${fraction * 100}%`;
 }
 
 function getEntryTone(entry: CalendarEntry): ToneName {

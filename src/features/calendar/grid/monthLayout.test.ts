@@ -62,6 +62,35 @@ test('gives a long holiday name two lanes', () => {
   ]);
 });
 
+describe('a week with two lanes and two overlapping banners', () => {
+  const payments = [
+    { enteredAmount: 1000, payday: { kind: 'monthStart', yearMonth: '2027-05' } as const },
+    { enteredAmount: 2000, payday: { kind: 'weekN', weekNumber: 2, yearMonth: '2027-05' } as const },
+  ];
+  const workItems = range(60).map((index) => ({ startDate: addDays('2027-05-01', Math.floor(index / 2)) }));
+
+  test.each([
+    ['May 5', 3, ['payday', 'holiday']],
+    ['May 6', 4, ['payday', 'workItem']],
+  ])('leaves one lane of %s free of banners', (_, columnIndex, expectedKinds) => {
+    const week = createLayout({ payments, workItems }, 420, '2027-05')[1];
+
+    expect(listColumnSegments(week, columnIndex).map(({ content }) => content.kind)).toEqual(expectedKinds);
+  });
+});
+
+test("gives scarce lanes to the month's own days before a day of the previous month", () => {
+  const workItems = range(4).flatMap(() => [{ startDate: '2027-10-31' }, { startDate: '2027-11-17' }]);
+
+  expect(createLayout({ workItems }, 336).map((week) => week.segments.length)).toEqual([1, 0, 4, 0, 0]);
+});
+
+test('makes room above the add button for the chips of a last Saturday', () => {
+  const workItems = range(3).map(() => ({ startDate: '2027-07-31' }));
+
+  expect(createLayout({ workItems }, 440, '2027-07')[4].segments).toHaveLength(3);
+});
+
 describe('for any items and height', () => {
   const itemArbitrary = fc.tuple(fc.nat(41), fc.nat(9)).map(([dayOffset, durationDays]) => ({
     startDate: addDays('2027-04-25', dayOffset),

@@ -20,15 +20,20 @@ export interface FittedSegments {
   overflows: Overflow[];
 }
 
+/** Returns the lanes that are left for segments in a column that overflows `availableLaneCount`. */
+export function countSegmentLanes(availableLaneCount: number): number {
+  return availableLaneCount >= MIN_LANES_FOR_OVERFLOW_LANE ? availableLaneCount - 1 : availableLaneCount;
+}
+
 /** Removes each segment from the columns that have no room for it, which can split a bar, and counts it there. */
 export function fitSegments(
   segments: readonly Segment[],
   capacities: readonly ColumnCapacity[],
 ): FittedSegments {
   const columns = capacities.map(({ requiredLaneCount, availableLaneCount }, columnIndex) => {
-    const hasOverflowLane =
-      requiredLaneCount > availableLaneCount && availableLaneCount >= MIN_LANES_FOR_OVERFLOW_LANE;
-    const laneLimit = hasOverflowLane ? availableLaneCount - 1 : availableLaneCount;
+    const laneLimit =
+      requiredLaneCount > availableLaneCount ? countSegmentLanes(availableLaneCount) : availableLaneCount;
+    const hasOverflowLane = laneLimit < availableLaneCount;
     const overflow: Overflow = { columnIndex, hiddenCount: 0, laneIndex: hasOverflowLane ? laneLimit : null };
     return { columnIndex, laneLimit, overflow };
   });
