@@ -31,8 +31,10 @@ export async function createBrowserFileServices(): Promise<FileServices> {
       pickFiles: ({ allowsMultiple }) => pickFiles(fileStorage, { accept: '', multiple: allowsMultiple }),
     },
     sharing: {
-      shareText: async (message) =>
-        downloadFile(await fileStorage.writeTemporaryFile('message.txt', message)),
+      async shareText(message) {
+        await downloadFile(await fileStorage.writeTemporaryFile('message.txt', message));
+        return true;
+      },
       shareFile: ({ uri }) => downloadFile(uri),
       previewFile: downloadFile,
     },

@@ -18,6 +18,8 @@ export interface FakeFilePickers extends FilePickers {
 }
 
 export interface FakeSharing extends Sharing {
+  /** Set to `true` to make the user dismiss the share sheet of `shareText`. */
+  shouldDismissText: boolean;
   sharedTexts: string[];
   sharedFiles: SharedFile[];
   previewedFiles: Omit<SharedFile, 'mimeType'>[];
@@ -71,11 +73,14 @@ function createFakeSharing(fileStorage: FakeFileStorage): FakeSharing {
     content: fileStorage.getContent(uri),
   });
   const sharing: FakeSharing = {
+    shouldDismissText: false,
     sharedTexts: [],
     sharedFiles: [],
     previewedFiles: [],
     async shareText(message) {
+      if (sharing.shouldDismissText) return false;
       sharing.sharedTexts.push(message);
+      return true;
     },
     async shareFile({ uri, mimeType }) {
       sharing.sharedFiles.push({ ...readNamedFile(uri), mimeType });

@@ -18,6 +18,15 @@ test('shares text as a message', async () => {
   expect(share).toHaveBeenCalledWith({ message: '입금 부탁드려요' });
 });
 
+test.each([
+  ['sharedAction', true],
+  ['dismissedAction', false],
+])('resolves the share result %s to %s', async (action, expectedResult) => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action, activityType: null });
+
+  expect(await sharing.shareText('입금 부탁드려요')).toBe(expectedResult);
+});
+
 test('shares a file with its MIME type', async () => {
   await sharing.shareFile({ uri: URI, mimeType: 'application/x-hwp' });
 

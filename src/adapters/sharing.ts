@@ -6,7 +6,8 @@ import type { Sharing } from '../services/files';
 
 export const sharing: Sharing = {
   async shareText(message) {
-    await Share.share({ message });
+    const { action } = await Share.share({ message });
+    return action !== Share.dismissedAction;
   },
   shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
   async previewFile(uri) {

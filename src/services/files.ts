@@ -41,9 +41,10 @@ export interface FilePickers {
   pickFiles(options: { allowsMultiple: boolean }): Promise<NamedFile[]>;
 }
 
-/** Each function also resolves when the user cancels, so it does not prove that anything was sent. */
 export interface Sharing {
-  shareText(message: string): Promise<void>;
+  /** Resolves to `false` when the user dismisses the share sheet. Android does not report a dismissal. */
+  shareText(message: string): Promise<boolean>;
+  /** Also resolves when the user dismisses the share sheet, so it does not prove that the file was sent. */
   shareFile(file: { uri: string; mimeType: string }): Promise<void>;
   /** Opens the system viewer, or the share sheet when no viewer supports the file's type. */
   previewFile(uri: string): Promise<void>;
