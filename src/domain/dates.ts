@@ -113,6 +113,10 @@ export function isIsoDate(value: unknown): value is IsoDate {
   return typeof value === 'string' && /^[12]\d{3}-\d\d-\d\d$/.test(value) && DateTime.fromISO(value).isValid;
 }
 
+export function isYearMonth(value: unknown): value is YearMonth {
+  return typeof value === 'string' && isIsoDate(createDate(value, 1));
+}
+
 /** Returns the date of `dateTime` in its own time zone. */
 export function getLocalDate(dateTime: DateTime): IsoDate {
   return createDate(createYearMonth(dateTime.year, dateTime.month), dateTime.day);
