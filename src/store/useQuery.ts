@@ -1,4 +1,8 @@
-import { useStore, useStoreState } from './useStore';
+import { useNavigation } from 'expo-router';
+import { useCallback, useSyncExternalStore } from 'react';
+import { subscribe } from 'valtio/vanilla';
+
+import { useStore } from './useStore';
 import type { Query } from '../database/database';
 
 /** Returns the result of `query`, and renders again after each commit. `query` must be a module-level function. */
@@ -10,6 +14,22 @@ export function useQuery<Arguments extends unknown[], Result>(
   return useStore().runQuery(query, ...queryArguments);
 }
 
+/** A screen that is not focused skips commits, and catches up when it gets the focus again. */
 function useRevision(): number {
-  return useStoreState().revision;
+  const { state } = useStore();
+  const navigation = useNavigation();
+
+  const subscribeWhileFocused = useCallback(
+    (onChange: () => void) => {
+      const unsubscribeFromFocus = navigation.addListener('focus', onChange);
+      const unsubscribeFromState = subscribe(state, () => navigation.isFocused() && onChange(), true);
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromState();
+      };
+    },
+    [navigation, state],
+  );
+
+  return useSyncExternalStore(subscribeWhileFocused, () => state.revision);
 }

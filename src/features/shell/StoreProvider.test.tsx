@@ -5,11 +5,11 @@ import { failStatements } from '../../../dev/fakes/sqlite';
 import { buildJob } from '../../../dev/sampleData/buildJob';
 import { createTestStore } from '../../../dev/testing/createTestStore';
 import { findJob } from '../../database/queries/jobs';
-import { useQuery } from '../../store/useQuery';
+import { useStore } from '../../store/useStore';
 import { Text } from '../../ui/Text';
 
 function StoredJobTitle() {
-  return <Text>{useQuery(findJob, 'job-1').title}</Text>;
+  return <Text>{useStore().runQuery(findJob, 'job-1').title}</Text>;
 }
 
 function renderStoredJobTitle(services) {
