@@ -51,6 +51,7 @@ module.exports = {
   // The first screen test of a file also loads the whole app, which is slow on a cold transform cache.
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       displayName: 'logic',
