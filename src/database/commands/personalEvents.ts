@@ -3,7 +3,7 @@ import { union } from 'es-toolkit';
 
 import type { DeviceEvent } from '../../domain/deviceEvent';
 import type { CommandContext, Database } from '../database';
-import { isEventDone } from '../queries/personalEvents';
+import { isEventDone } from '../queries/doneEventKeys';
 import { getSettings } from '../queries/settings';
 import { doneEvents } from '../schema';
 import { grantJellyReward } from './jelly';

@@ -8,3 +8,7 @@ export function listDoneEventKeys(database: Database, eventKeys: string[]): stri
   const rows = database.select().from(doneEvents).where(inArray(doneEvents.eventKey, eventKeys)).all();
   return rows.map((row) => row.eventKey);
 }
+
+export function isEventDone(database: Database, eventKey: string): boolean {
+  return listDoneEventKeys(database, [eventKey]).length > 0;
+}

@@ -11,6 +11,7 @@ import { useServices } from '../../services/services';
 import { useExecuteCommand } from '../../store/useExecuteCommand';
 import { useDiscardConfirmation } from '../../ui/screen/useDiscardConfirmation';
 import { showToast } from '../../ui/toast/showToast';
+import { useDestructiveConfirmation } from '../../ui/useDestructiveConfirmation';
 
 export interface EventEditorProps {
   /** The date of a new event. */
@@ -21,9 +22,10 @@ export interface EventEditorProps {
 }
 
 export function useEventEditor({ date, calendar, event }: EventEditorProps) {
-  const { clock, deviceCalendar, dialogs, haptics } = useServices();
+  const { clock, deviceCalendar, haptics } = useServices();
   const { t } = useLocalization();
   const executeCommand = useExecuteCommand();
+  const confirmAction = useDestructiveConfirmation();
   const [defaultValues] = useState(() =>
     event ? convertDetailsToDraft(event) : createEventDraft(date, clock.getNow()),
   );
@@ -50,17 +52,14 @@ export function useEventEditor({ date, calendar, event }: EventEditorProps) {
   }
 
   async function deleteEvent(storedEvent: DeviceEvent) {
-    const actionId = await dialogs.showDialog({
+    const isConfirmed = await confirmAction({
       title: t('deviceCalendar.editor.deleteTitle'),
       message: t(
         `deviceCalendar.editor.${storedEvent.isRecurring ? 'deleteInstanceMessage' : 'deleteMessage'}`,
       ),
-      actions: [
-        { id: 'cancel', label: t('common.cancel'), style: 'cancel' },
-        { id: 'delete', label: t('common.delete'), style: 'destructive' },
-      ],
+      actionLabel: t('common.delete'),
     });
-    if (actionId !== 'delete') return;
+    if (!isConfirmed) return;
     try {
       await deviceCalendar.deleteEvent(storedEvent);
       const successToast = { message: t('deviceCalendar.editor.deleted') };

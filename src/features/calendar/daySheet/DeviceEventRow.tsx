@@ -1,6 +1,6 @@
 import { AgendaRow } from './AgendaRow';
 import { setEventDone } from '../../../database/commands/personalEvents';
-import { isEventDone } from '../../../database/queries/personalEvents';
+import { isEventDone } from '../../../database/queries/doneEventKeys';
 import type { IsoDate } from '../../../domain/dates';
 import { getOccupiedRange, type DeviceEvent } from '../../../domain/deviceEvent';
 import { joinDetails } from '../../../i18n/joinDetails';
