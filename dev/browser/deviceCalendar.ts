@@ -6,6 +6,7 @@ import type { Clock } from '../../src/services/clock';
 import type { DeviceCalendar } from '../../src/services/deviceCalendar';
 import { createFakeDeviceCalendar, type FakeCalendarState } from '../fakes/deviceCalendar';
 import { storePreviewOptions, type PreviewOptions } from '../preview/previewOptions';
+import { WORK_CALENDAR } from '../sampleData/buildDeviceEvent';
 import { createSampleContext } from '../sampleData/sampleContext';
 import { getSampleCalendars, listSampleDeviceEvents } from '../sampleData/sampleDeviceEvents';
 
@@ -20,7 +21,9 @@ export async function createBrowserDeviceCalendar(
   const isLoadingSampleData = options.data === 'sample' || options.data === 'crowded';
   const fakeCalendar = createFakeDeviceCalendar({
     permission: options.calendarPermission,
-    calendars: Object.values(getSampleCalendars(sampleContext)),
+    calendars: Object.values(getSampleCalendars(sampleContext)).filter(
+      ({ id }) => options.calendars !== 'workRemoved' || id !== WORK_CALENDAR.id,
+    ),
     events: isLoadingSampleData ? listSampleDeviceEvents(sampleContext) : [],
     ...(await get<Partial<FakeCalendarState>>(STORAGE_KEY)),
   });
@@ -34,6 +37,10 @@ export async function createBrowserDeviceCalendar(
       const calendarPermission = await fakeCalendar.requestPermission();
       storePreviewOptions({ calendarPermission });
       return calendarPermission;
+    },
+    async listCalendars() {
+      if (options.calendars === 'unreadable') throw new Error('The preview option calendars is unreadable');
+      return fakeCalendar.listCalendars();
     },
     createEvent: (calendar, details) => fakeCalendar.createEvent(calendar, details).finally(storeEvents),
     updateEvent: (event, details) => fakeCalendar.updateEvent(event, details).finally(storeEvents),

@@ -12,6 +12,8 @@ const previewOptionsSchema = z.object({
     .catch(() => (matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light')),
   textSize: z.enum(['default', 'large']).catch('default'),
   calendarPermission: z.enum(['undetermined', 'granted', 'denied']).catch('undetermined'),
+  /** `unreadable` fails every read of the device's calendars, and `workRemoved` leaves out the Work calendar. */
+  calendars: z.enum(['working', 'unreadable', 'workRemoved']).catch('working'),
   notificationPermission: z.enum(['granted', 'denied']).catch('granted'),
   /** `full` fails every commit, and `unreadable` fails every statement. */
   storage: z.enum(['working', 'full', 'unreadable']).catch('working'),

@@ -39,3 +39,19 @@ defineScreenshots('device-calendar', async ({ app, page, t, openApp, captureStat
   await openApp('/settings/calendars', { calendarPermission: 'denied' });
   await captureState('denied');
 });
+
+defineScreenshots('device-calendar-fault', async ({ page, t, openApp, captureState }) => {
+  const failureText = page.getByText(t('deviceCalendar.access.failed.title'));
+  await openApp('/', { data: 'sample', calendarPermission: 'granted', calendars: 'unreadable' });
+  await failureText.waitFor();
+  await captureState('month');
+  await openApp('/settings/calendars');
+  await page.getByText(t('deviceCalendar.access.failed.message')).waitFor();
+  await captureState('settings');
+
+  await openApp('/settings/calendars', { calendars: 'working' });
+  await page.getByRole('radio', { name: /^(Work|업무)$/ }).check();
+  await openApp('/settings/calendars', { calendars: 'workRemoved' });
+  await page.getByText(t('deviceCalendar.settings.writeSection')).waitFor();
+  await captureState('removed-calendar');
+});
