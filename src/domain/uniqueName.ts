@@ -1,3 +1,4 @@
+import { normalizeSearchText } from './searchText';
 import { createRequiredTextSchema } from './validation';
 
 const MAX_NAME_LENGTH = 20;
@@ -10,13 +11,9 @@ export interface UniqueNameRule {
 
 /** Validates the name of a tag or schedule type. Names that differ only in case or spacing are duplicates. */
 export function createUniqueNameSchema({ existingNames, duplicateMessage }: UniqueNameRule) {
-  const existingKeys = existingNames.map(getNameKey);
+  const existingKeys = existingNames.map(normalizeSearchText);
   return createRequiredTextSchema(MAX_NAME_LENGTH).refine(
-    (name) => !existingKeys.includes(getNameKey(name)),
+    (name) => !existingKeys.includes(normalizeSearchText(name)),
     duplicateMessage,
   );
-}
-
-function getNameKey(name: string): string {
-  return name.toLowerCase().replace(/\s/g, '');
 }

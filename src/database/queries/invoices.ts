@@ -3,6 +3,7 @@ import { memoize, omit } from 'es-toolkit';
 
 import { findJob } from './jobs';
 import { listUnpaidPayments } from './payments';
+import { getPayerKey } from '../../domain/client';
 import type { IsoDate } from '../../domain/dates';
 import { createInvoiceLine, createInvoiceNumber, type InvoiceLine } from '../../domain/invoice';
 import type { InvoiceSender } from '../../domain/invoiceSender';
@@ -36,11 +37,10 @@ export function listInvoiceCandidates(database: Database, paymentId: string): In
   const invoicedJob = unpaidPayments.find((payment) => payment.id === paymentId)?.job;
   if (!invoicedJob) return [];
 
+  const payerKey = getPayerKey(invoicedJob);
   const findCachedJob = memoize((jobId: string) => findJob(database, jobId));
   return unpaidPayments
-    .filter(
-      ({ job }) => job.id === invoicedJob.id || (job.client !== '' && job.client === invoicedJob.client),
-    )
+    .filter(({ job }) => getPayerKey(job) === payerKey)
     .flatMap((payment) => {
       const job = findCachedJob(payment.job.id);
       return job ? [createInvoiceLine(job, payment)] : [];

@@ -56,8 +56,8 @@ describe('totals', () => {
       'clients',
       [
         ['', 4000],
-        ['Haneul Kim', 2000],
-        ['Mauve Studio', 1000],
+        ['haneulkim', 2000],
+        ['mauvestudio', 1000],
       ],
     ],
   ])('sums %s by date received', async (grouping, expectedTotals) => {
@@ -95,11 +95,19 @@ describe('clients', () => {
   test('sums what a client owes from any year, with the oldest payment', async () => {
     expect((await queryYear(2027, [unpaidJob])).clients).toMatchObject([
       {
-        key: 'Lumi Lab',
+        name: 'Lumi Lab',
         netAmount: 0,
         outstandingAmount: 2500,
         oldestUnpaidPayment: { estimateDate: '2025-06-01' },
       },
+    ]);
+  });
+
+  test('counts two spellings of a name as one client', async () => {
+    const paidJob = { clientName: '(주)LUMILAB', payments: [definePayment('2027-01-05', '2027-01-05')] };
+
+    expect((await queryYear(2027, [unpaidJob, paidJob])).clients).toMatchObject([
+      { name: '(주)LUMILAB', netAmount: 1000, outstandingAmount: 2500 },
     ]);
   });
 

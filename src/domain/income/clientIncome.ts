@@ -1,10 +1,12 @@
-import { median, orderBy, sortBy, union } from 'es-toolkit';
+import { median, memoize, orderBy, union } from 'es-toolkit';
 
 import { countDaysBetween } from '../dates';
 import type { PaymentEntry } from '../entries';
 import type { PaletteColor } from '../paletteColor';
 import { sumOutstandingAmounts } from '../payment';
 import { createIncomeGroup, groupToMap, type IncomeGroup, type IncomeRecord } from './incomeRecords';
+import { getClientKey } from '../client';
+import { findLatestReceipt } from '../receipts';
 
 export interface PaymentDelay {
   /** The median days from the estimate date to the last receipt. An early payment counts as 0. */
@@ -12,8 +14,10 @@ export interface PaymentDelay {
   paymentCount: number;
 }
 
-/** `key` is the client's name, and is empty for jobs with no client. */
+/** `key` comes from `getClientKey`. */
 export interface ClientIncome extends IncomeGroup {
+  /** As the latest record spells it. Empty for jobs with no client. */
+  name: string;
   color: PaletteColor | null;
   outstandingAmount: number;
   oldestUnpaidPayment: PaymentEntry | null;
@@ -35,21 +39,24 @@ export function listClientIncomes({
   unpaidPayments,
   recentPayments,
 }: ClientIncomeInput): ClientIncome[] {
-  const recordsByClient = groupToMap(records, (record) => record.payment.job.client);
-  const unpaidPaymentsByClient = groupToMap(unpaidPayments, (payment) => payment.job.client);
-  const recentPaymentsByClient = groupToMap(recentPayments, (payment) => payment.job.client);
+  const getKey = memoize(getClientKey);
+  const recordsByClient = groupToMap(records, (record) => getKey(record.payment.job.client));
+  const unpaidPaymentsByClient = groupToMap(unpaidPayments, (payment) => getKey(payment.job.client));
+  const recentPaymentsByClient = groupToMap(recentPayments, (payment) => getKey(payment.job.client));
 
   const clientIncomes = union([...recordsByClient.keys()], [...unpaidPaymentsByClient.keys()]).map(
-    (client) => {
-      const clientRecords = recordsByClient.get(client) ?? [];
-      const clientUnpaidPayments = unpaidPaymentsByClient.get(client) ?? [];
+    (clientKey) => {
+      const clientRecords = recordsByClient.get(clientKey) ?? [];
+      const clientUnpaidPayments = unpaidPaymentsByClient.get(clientKey) ?? [];
       const oldestUnpaidPayment = clientUnpaidPayments[0] ?? null;
+      const job = (clientRecords.at(-1)?.payment ?? oldestUnpaidPayment)?.job;
       return {
-        ...createIncomeGroup(client, clientRecords),
-        color: (clientRecords.at(-1)?.payment ?? oldestUnpaidPayment)?.job.color ?? null,
+        ...createIncomeGroup(clientKey, clientRecords),
+        name: job?.client ?? '',
+        color: job?.color ?? null,
         outstandingAmount: sumOutstandingAmounts(clientUnpaidPayments),
         oldestUnpaidPayment,
-        usualDelay: calculateUsualDelay(recentPaymentsByClient.get(client) ?? []),
+        usualDelay: calculateUsualDelay(recentPaymentsByClient.get(clientKey) ?? []),
       };
     },
   );
@@ -63,8 +70,9 @@ function calculateUsualDelay(payments: readonly PaymentEntry[]): PaymentDelay | 
 }
 
 /** Returns `null` unless the payment has a payday and is settled by a receipt. */
-function countDaysLate({ estimateDate, outstandingAmount, receipts }: PaymentEntry): number | null {
-  const lastReceipt = sortBy(receipts, ['date']).findLast((receipt) => receipt.amount > 0);
+function countDaysLate(payment: PaymentEntry): number | null {
+  const { estimateDate, outstandingAmount } = payment;
+  const lastReceipt = findLatestReceipt(payment);
   if (estimateDate === null || outstandingAmount > 0 || !lastReceipt) return null;
   return Math.max(0, countDaysBetween(estimateDate, lastReceipt.date));
 }

@@ -30,6 +30,7 @@ export const income = {
   },
   client: {
     none: 'No client',
+    nothingLeft: 'Nothing received or owed from this client',
     noRecords: 'No receipts yet',
     outstanding: 'Still owed',
     outstandingAmount: '{{amount}} owed',

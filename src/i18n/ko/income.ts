@@ -33,6 +33,7 @@ export const income: typeof english = {
   },
   client: {
     none: '거래처 없음',
+    nothingLeft: '이 거래처는 받은 돈도 받을 돈도 없어요',
     noRecords: '아직 입금 전',
     outstanding: '아직 받을 돈',
     outstandingAmount: '받을 돈 {{amount}}',

@@ -35,8 +35,8 @@ export function GroupPanel({ year, grouping, groupKey, onOpenMonth, onClose }: G
   // A client leaves the list when its only payment is written off.
   if (!group) {
     return (
-      <SheetPanel title={groupKey || t('income.client.none')}>
-        <EmptyState title={t('income.year.empty', { period })} />
+      <SheetPanel title={period}>
+        <EmptyState title={t('income.client.nothingLeft')} />
       </SheetPanel>
     );
   }

@@ -36,8 +36,8 @@ export function useYearGroups(year: number, grouping: Grouping): YearGroup[] {
       return yearIncome.clients.map((income) => ({
         grouping,
         income,
-        name: income.key || t('income.client.none'),
-        tone: (income.key && income.color) || 'neutral',
+        name: income.name || t('income.client.none'),
+        tone: (income.name && income.color) || 'neutral',
       }));
   }
 }
