@@ -8,6 +8,7 @@ test.each([
   '신한01/08 14:20',
   '1/8',
   '01.08',
+  '입금일: 1월 8일',
   '01-08 14:20',
   '1월 8일',
   '2027-01-08',
@@ -22,12 +23,16 @@ test('prefers the date that has a time to a date in a memo', () => {
   expect(readDate('1월5일촬영 01/08 14:20', '2027-02-17')).toBe('2027-01-08');
 });
 
-test.each(['302-01-1234-11', '12-12-123456', '스튜디오 1.5', '3월 1,000원'])(
-  'finds no date in %s',
-  (text) => {
-    expect(findMessageDate(text)).toBeNull();
-  },
-);
+test.each([
+  '302-01-1234-11',
+  '12-12-123456',
+  '스튜디오 1.5',
+  '3월 1,000원',
+  '김하늘(5/15본식)',
+  '김하늘 5월 15일 계약금',
+])('finds no date in %s', (text) => {
+  expect(findMessageDate(text)).toBeNull();
+});
 
 test.each([
   ['the previous year for a date that has not come', '12/30', '2027-01-02', '2026-12-30'],

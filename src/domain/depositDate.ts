@@ -12,15 +12,18 @@ const MONTH = String.raw`(1[0-2]|0?[1-9])(?:[/-]|\. ?|월 ?)`;
 const DAY = String.raw`(3[01]|[12]\d|0?[1-9])(?![\d*]|-[\d*]|,\d{3})[일.]?(?: ?\([월화수목금토일]\))?`;
 const DATE_PATTERN = new RegExp(String.raw`(?<![\d*./-])${YEAR}?${MONTH}${DAY}`, 'g');
 const LEADING_TIME_PATTERN = /^[\s,]*(?:오[전후] ?)?\d{1,2}:\d\d/;
-/** Without a time, `1.5` and `3-1` are more probably part of a name than a date. */
-const AMBIGUOUS_DATE_PATTERN = /^(?:\d[.-] ?\d+|\d+[.-] ?\d)\.?$/;
+/** What is left of a line that holds only a date: nothing, or a label such as `거래일자:`. */
+const DATE_LABEL_PATTERN = /^\s*(?:\S*(?:일[시자]?|날짜)[\s:]*)?$/;
 
-/** Returns the date that a time follows, or else the first date in `text`, with the text that it was read from. */
+/**
+ * Returns the transaction's date, with the text that it was read from. A date with neither a time nor a full
+ * year must have a line to itself, because a sender's memo often names the day of the work: `김하늘 5/15 본식`.
+ */
 export function findMessageDate(text: string): { date: MessageDate; text: string } | null {
   const matches = [...text.matchAll(DATE_PATTERN)];
   const dateMatch =
     matches.find((match) => LEADING_TIME_PATTERN.test(text.slice(match.index + match[0].length))) ??
-    matches.find((match) => !AMBIGUOUS_DATE_PATTERN.test(match[0]));
+    matches.find(([dateText, fullYear]) => fullYear !== undefined || isOnOwnLine(dateText, text));
   if (!dateMatch) return null;
 
   const [matchedText, fullYear, shortYear, month, day] = dateMatch;
@@ -45,4 +48,10 @@ export function resolveMessageDate(messageDate: MessageDate | null, currentDate:
     .map((candidateYear) => createDate(createYearMonth(candidateYear, monthNumber), dayOfMonth))
     .find((candidateDate) => isIsoDate(candidateDate) && candidateDate <= latestDate);
   return date && date < currentDate ? date : currentDate;
+}
+
+function isOnOwnLine(dateText: string, text: string): boolean {
+  return text
+    .split('\n')
+    .some((line) => line.includes(dateText) && DATE_LABEL_PATTERN.test(line.replace(dateText, '')));
 }
