@@ -29,6 +29,7 @@ test('Undo is offered after the sheet has closed', async ({ app }) => {
   await app.tapButton('Mark received: Launch reels');
   await app.tapButton('Mark received', app.sheet);
 
+  await app.sheet.waitFor({ state: 'hidden' });
   await app.tapButton('Undo');
 
   await expect(new JobListPage(app).getRow('Launch reels')).toContainText('7 days late');

@@ -16,6 +16,7 @@ defineScreenshots('deposit', async ({ app, page, t, language, openApp, captureSt
 
   const senderName = language === 'ko' ? '(주)모브스튜디오' : 'MAUVE STUDIO';
   await app.fillField(t('deposits.message'), createMessage('4,258,100', senderName));
+  await page.getByText(t('deposits.match.best')).waitFor();
   await captureState('several-payments');
 
   await app.fillField(t('deposits.amount'), '1,173,600');
@@ -27,10 +28,11 @@ defineScreenshots('deposit', async ({ app, page, t, language, openApp, captureSt
   await app.fillField(t('deposits.amount'), '3,000,000');
   await captureState('no-match');
 
-  await app.tapButton(t('deposits.manual.start'));
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(1).click();
   await captureState('manual');
+  await app.tap(page.getByRole('button', { name: t('payments.actions.writeOff') }));
+  await captureState('write-off');
 
   await app.tapButton(t('payments.markSeveralReceived', { paymentCount: 2 }));
   await captureState('confirmation');

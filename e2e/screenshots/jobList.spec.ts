@@ -24,6 +24,7 @@ defineScreenshots('jobs', async ({ app, page, t, openApp, captureState }) => {
   await captureState('batch');
 
   await app.tapButton(markReceivedLabel, app.sheet);
+  await app.sheet.waitFor({ state: 'hidden' });
   await app.tapButton(t('common.undo'));
   await app.tapButton(t('jobList.tagFilter.label'));
   await captureState('tag-filter');
@@ -42,4 +43,17 @@ defineScreenshots('jobs-crowded', async ({ page, t, openApp, captureState }) => 
 
   await page.getByRole('radio', { name: t('jobList.filters.unpaid') }).click();
   await captureState('unpaid');
+});
+
+defineScreenshots('jobs-empty', async ({ app, page, t, openApp, captureState }) => {
+  await openApp('/jobs', { data: 'empty' });
+  await app.tapButton(t('common.addJob'));
+  await app.fillField(t('jobEditor.title'), 'Lumi Lab');
+  await app.tapButton(t('common.save'));
+
+  for (const filter of ['unpaid', 'paid'] as const) {
+    await app.tap(page.getByRole('radio', { name: t(`jobList.filters.${filter}`), exact: true }));
+    await page.getByText(t(`jobList.empty.${filter}`)).waitFor();
+    await captureState(filter);
+  }
 });

@@ -24,11 +24,12 @@ defineScreenshots('payment', async ({ app, page, t, openApp, captureState }) => 
   await app.tapButton(t('payments.markReceived'), app.sheet);
   await captureState('confirmation');
 
+  await app.sheet.waitFor({ state: 'hidden' });
   await page.getByRole('button', { name: t('common.undo') }).hover();
   await captureState('undo');
 });
 
-defineScreenshots('payment-settled', async ({ app, page, t, openApp, captureState }) => {
+defineScreenshots('payment-settled', async ({ app, page, t, formatAmount, openApp, captureState }) => {
   await openApp('/jobs?filter=paid', { data: 'sample' });
   await page
     .getByRole('button', { name: t('jobList.paymentDetails') })
@@ -43,6 +44,13 @@ defineScreenshots('payment-settled', async ({ app, page, t, openApp, captureStat
   await app.tapButton(t('payments.actions.refund'), app.sheet);
   await app.fillField(t('payments.form.refund.amount'), '50,000');
   await captureState('refund');
+
+  await app.tapButton(t('common.save'), app.sheet);
+  await app.openTab(t('shell.tabs.income'));
+  await page.getByRole('radiogroup', { name: t('dates.chooseMonth') }).hover();
+  await page.mouse.wheel(0, 3000);
+  await page.getByText(formatAmount(-50_000)).scrollIntoViewIfNeeded();
+  await captureState('refund-in-income');
 });
 
 defineScreenshots('payment-crowded', async ({ app, page, t, openApp, captureState }) => {

@@ -98,7 +98,7 @@ test.each([
 ])('allocateDeposit divides %d between nets of 96,700 and 193,400 as %j', (depositAmount, expected) => {
   const payments = buildEntries(['a', 'Mauve', 100_000], ['b', 'Mauve', 200_000]);
 
-  expect(allocateDeposit(depositAmount, payments).map(({ amount }) => amount)).toEqual(expected);
+  expect(allocateDeposit(depositAmount, payments, 'keep').map(({ amount }) => amount)).toEqual(expected);
 });
 
 test.each([

@@ -1,9 +1,11 @@
 import { groupBy, sortBy, uniqBy } from 'es-toolkit';
 
+import { getPayerKey } from './client';
 import type { IsoDate } from './dates';
-import { getNameKey, isSenderOfClient } from './depositSender';
+import { isSenderOfClient } from './depositSender';
 import type { PaymentEntry } from './entries';
 import { sumPositiveReceipts } from './payment';
+import type { DifferenceResolution } from './receipts';
 import { findSubsetWithSum } from './subsetSum';
 import { calculateTax, WITHHOLDING_RATES, type WithholdingRate } from './tax';
 
@@ -16,8 +18,8 @@ export interface Deposit {
 export interface Allocation {
   payment: PaymentEntry;
   amount: number;
-  /** The rate at which `amount` settles `payment`, when its stored rate does not. */
-  correctedRate: WithholdingRate | null;
+  /** Applies when `amount` differs from what is outstanding. */
+  resolution: DifferenceResolution;
 }
 
 /** One payment, or several payments of one client, that a deposit settles exactly. */
@@ -26,6 +28,7 @@ export interface DepositMatch {
   id: string;
   client: string;
   isFromClient: boolean;
+  /** The rate at which the deposit settles the payments, when their stored rates do not. */
   correctedRate: WithholdingRate | null;
   allocations: Allocation[];
 }
@@ -39,9 +42,11 @@ const MAX_MATCH_COUNT = 4;
 export function findDepositMatches(deposit: Deposit, unpaidPayments: PaymentEntry[]): DepositMatch[] {
   const paymentIndexes = new Map(unpaidPayments.map((payment, index) => [payment.id, index]));
   const clientGroups = groupByClient(unpaidPayments);
-  const matches = [null, ...WITHHOLDING_RATES]
-    .flatMap((rate) => clientGroups.flatMap((payments) => listCombinations(payments, rate, deposit.amount)))
-    .map((allocations) => createMatch(allocations, deposit));
+  const matches = [null, ...WITHHOLDING_RATES].flatMap((rate) =>
+    clientGroups
+      .flatMap((payments) => listCombinations(payments, rate, deposit.amount))
+      .map((allocations) => createMatch(allocations, rate, deposit)),
+  );
 
   return sortBy(
     uniqBy(matches, (match) => match.id),
@@ -54,13 +59,17 @@ export function findDepositMatches(deposit: Deposit, unpaidPayments: PaymentEntr
 }
 
 /** Settles `payments` in order until `depositAmount` runs out. The last payment takes any surplus. */
-export function allocateDeposit(depositAmount: number, payments: PaymentEntry[]): Allocation[] {
+export function allocateDeposit(
+  depositAmount: number,
+  payments: PaymentEntry[],
+  resolution: DifferenceResolution,
+): Allocation[] {
   const allocations: Allocation[] = [];
   let remainingAmount = depositAmount;
   for (const payment of payments) {
     const isLast = payment === payments.at(-1);
     const amount = isLast ? remainingAmount : Math.min(remainingAmount, payment.outstandingAmount);
-    if (amount > 0) allocations.push({ payment, amount, correctedRate: null });
+    if (amount > 0) allocations.push({ payment, amount, resolution });
     remainingAmount -= amount;
   }
   return allocations;
@@ -68,7 +77,7 @@ export function allocateDeposit(depositAmount: number, payments: PaymentEntry[])
 
 /** Returns the allocation that settles `payment` at its stored rate. */
 export function allocateOutstandingAmount(payment: PaymentEntry): Allocation {
-  return { payment, amount: payment.outstandingAmount, correctedRate: null };
+  return { payment, amount: payment.outstandingAmount, resolution: 'keep' };
 }
 
 /** Returns true when one receipt on `date`, or all of one client's receipts on `date`, equal `depositAmount`. */
@@ -84,11 +93,8 @@ export function isDepositRecorded(depositAmount: number, date: IsoDate, payments
   });
 }
 
-/** A job with no client forms a group of its own. */
 function groupByClient(payments: PaymentEntry[]): PaymentEntry[][] {
-  return Object.values(
-    groupBy(payments, ({ job }) => (job.client ? `client:${getNameKey(job.client)}` : `job:${job.id}`)),
-  );
+  return Object.values(groupBy(payments, ({ job }) => getPayerKey(job)));
 }
 
 /** Returns each single payment and one subset that `depositAmount` settles at `rate`, or at the stored rates for `null`. */
@@ -109,17 +115,21 @@ function listCombinations(
 function allocateAtRate(payment: PaymentEntry, withholdingRate: WithholdingRate): Allocation {
   const { enteredAmount, job } = payment;
   const { netAmount } = calculateTax({ enteredAmount, vatMode: job.vatMode, withholdingRate });
-  const correctedRate = netAmount === payment.netAmount ? null : withholdingRate;
-  return { payment, amount: netAmount - payment.paidAmount, correctedRate };
+  const resolution = netAmount === payment.netAmount ? 'keep' : 'correctRate';
+  return { payment, amount: netAmount - payment.paidAmount, resolution };
 }
 
-function createMatch(allocations: Allocation[], { senderName }: Deposit): DepositMatch {
+function createMatch(
+  allocations: Allocation[],
+  rate: WithholdingRate | null,
+  { senderName }: Deposit,
+): DepositMatch {
   const client = allocations[0]?.payment.job.client ?? '';
   return {
     id: allocations.map(({ payment }) => payment.id).join(),
     client,
     isFromClient: isSenderOfClient(senderName, client),
-    correctedRate: allocations.find(({ correctedRate }) => correctedRate !== null)?.correctedRate ?? null,
+    correctedRate: allocations.some(({ resolution }) => resolution === 'correctRate') ? rate : null,
     allocations,
   };
 }

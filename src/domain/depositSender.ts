@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './searchText';
+import { getClientKey } from './client';
 
 const SENDER_LABEL_PATTERN = /(?:입금자명?|입금인|보낸 ?(?:분|사람|이)|송금인|의뢰인|적요)[\s:]+/;
 /** `가나기획님이`, `가나기획님으로부터` */
@@ -24,7 +24,6 @@ const BOILERPLATE_PATTERNS = [
 const IGNORED_FIELD_PATTERN =
   /^(?:KB|NH|IBK|SC|BNK|DGB|MG|KDB)? ?(?:국민|신한|우리|하나|기업|제일|씨티|산업|부산|대구|경남|광주|전북|제주|[이가을를])?$/;
 const OUTER_PUNCTUATION_PATTERN = /^[\s,.:;/|·!+")-]+|[\s,.:;/|·!+"(-]+$/g;
-const COMPANY_FORM_PATTERN = /\(?[주유사재]\)|\([주유사재]$|주식회사|유한회사|[사재]단법인/g;
 const MIN_COMPARED_NAME_LENGTH = 2;
 
 /** Returns the sender in `text`, a notification whose amounts, dates and account numbers are already removed. */
@@ -40,15 +39,10 @@ export function findSenderName(text: string): string | null {
 
 /** One name can contain the other, because banks truncate long names and senders append memos. */
 export function isSenderOfClient(senderName: string | null, client: string): boolean {
-  const senderKey = getNameKey(senderName ?? '');
-  const clientKey = getNameKey(client);
+  const senderKey = getClientKey(senderName ?? '');
+  const clientKey = getClientKey(client);
   if (Math.min(senderKey.length, clientKey.length) < MIN_COMPARED_NAME_LENGTH) return false;
   return senderKey.includes(clientKey) || clientKey.includes(senderKey);
-}
-
-/** Returns `name` without case, spacing or a company form such as `(주)`. */
-export function getNameKey(name: string): string {
-  return normalizeSearchText(name.normalize('NFKC')).replace(COMPANY_FORM_PATTERN, '');
 }
 
 function listNameFields(text: string): string[] {

@@ -11,7 +11,7 @@ interface DepositMatchListProps {
 
 export function DepositMatchList({ depositAllocations, hasSender }: DepositMatchListProps) {
   const { t } = useLocalization();
-  const { matches, selectedMatch, selectMatch, manualSelection } = depositAllocations;
+  const { matches, selectedMatch, selectMatch, manual } = depositAllocations;
   const [bestCard, ...otherCards] = matches.map((match) => (
     <DepositMatchCard
       key={match.id}
@@ -32,7 +32,7 @@ export function DepositMatchList({ depositAllocations, hasSender }: DepositMatch
         label={t('deposits.manual.start')}
         variant="plain"
         size="small"
-        onPress={manualSelection.startSelection}
+        onPress={manual.selection.startSelection}
       />
     </>
   );

@@ -1,11 +1,14 @@
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+
 import { DepositMatchList } from './DepositMatchList';
 import { ManualPaymentList } from './ManualPaymentList';
 import type { DepositAllocations } from './useDepositAllocations';
 import type { DepositForm } from './useDepositForm';
 import type { PaymentEntry } from '../../domain/entries';
 import { useLocalization } from '../../i18n/useLocalization';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { Notice } from '../../ui/Notice';
 
 interface DepositResultsProps {
   form: DepositForm;
@@ -15,34 +18,28 @@ interface DepositResultsProps {
 
 /** What follows the fields: an introduction, the matches, or the payments to choose from. */
 export function DepositResults({ form, depositAllocations, unpaidPayments }: DepositResultsProps) {
-  const { t, formatAmount } = useLocalization();
+  const { t } = useLocalization();
   const { amount, senderName } = form;
-  const { matches, manualSelection } = depositAllocations;
+  const { matches, isManual, manual } = depositAllocations;
 
   if (form.messageError) return null;
   if (amount === null) return <EmptyState title={t('deposits.intro')} message={t('deposits.introHint')} />;
-  if (manualSelection.isSelecting) {
-    return (
-      <>
-        <ManualPaymentList payments={unpaidPayments} senderName={senderName} selection={manualSelection} />
-        {matches.length > 0 && (
-          <Button
-            label={t('deposits.manual.showMatches')}
-            variant="plain"
-            size="small"
-            onPress={manualSelection.endSelection}
-          />
-        )}
-      </>
-    );
+  if (!isManual) {
+    return <DepositMatchList depositAllocations={depositAllocations} hasSender={senderName !== null} />;
   }
-  if (matches.length === 0) {
-    return (
-      <EmptyState
-        title={t('deposits.noMatch', { amount: formatAmount(amount) })}
-        message={t('deposits.noMatchHint')}
-      />
-    );
-  }
-  return <DepositMatchList depositAllocations={depositAllocations} hasSender={senderName !== null} />;
+  return (
+    <>
+      {matches.length === 0 ? (
+        <Notice icon={SearchX} tone="neutral" message={t('deposits.noMatch')} />
+      ) : (
+        <Notice
+          icon={Check}
+          tone="received"
+          message={t('deposits.manual.showMatches')}
+          onPress={manual.selection.endSelection}
+        />
+      )}
+      <ManualPaymentList payments={unpaidPayments} senderName={senderName} selection={manual.selection} />
+    </>
+  );
 }

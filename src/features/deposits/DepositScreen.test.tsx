@@ -90,17 +90,81 @@ test('records a deposit that matches nothing on the payment that the user select
   const { user, typeAmount, pressButton, listFebruaryPayments } = await renderDeposit();
 
   await typeAmount('400000');
-  await pressButton('Choose payments myself');
   await user.press(screen.getByRole('checkbox', { name: /Banner/ }));
   await pressButton('Mark received');
 
   expect(listFebruaryPayments()).toMatchObject([{ paidAmount: 400_000, outstandingAmount: 83_500 }]);
 });
 
-test('discards the selection when another message is pasted', async () => {
-  const { user, typeAmount, pasteMessage, pressButton } = await renderDeposit();
-  await typeAmount('400000');
+test('records a matching deposit on another payment that the user selects', async () => {
+  const { user, typeAmount, pressButton, listFebruaryPayments } = await renderDeposit();
+  await typeAmount('483500');
+
   await pressButton('Choose payments myself');
+  await user.press(screen.getByRole('checkbox', { name: /Menu/ }));
+  await pressButton('Mark received');
+
+  expect(listFebruaryPayments()).toMatchObject([{ job: { title: 'Menu' }, paidAmount: 483_500 }]);
+});
+
+describe('a deposit that is short by a transfer fee of 500', () => {
+  async function writeOffFee() {
+    const app = await renderDeposit();
+    await app.pasteMessage(createMessage('483,000'));
+    await app.user.press(screen.getByRole('checkbox', { name: /Banner/ }));
+    await app.pressButton('₩500 will still be owed, Write off');
+    return app;
+  }
+
+  test('settles the payment when the fee is written off', async () => {
+    const { pressButton, listFebruaryPayments } = await writeOffFee();
+
+    await pressButton('Mark received');
+
+    expect(listFebruaryPayments()).toMatchObject([{ paidAmount: 483_000, outstandingAmount: 0 }]);
+  });
+
+  test('writes nothing off after the shortfall has changed', async () => {
+    const { typeAmount, pressButton, listFebruaryPayments } = await writeOffFee();
+
+    await typeAmount('400000');
+    await pressButton('Mark received');
+
+    expect(listFebruaryPayments()).toMatchObject([{ paidAmount: 400_000, outstandingAmount: 83_500 }]);
+  });
+});
+
+test('matches an amount that was copied by itself', async () => {
+  const { pasteMessage } = await renderDeposit();
+
+  await pasteMessage('483,500원\n');
+
+  expect(screen.getByRole('radio', { name: /Banner/ })).toBeChecked();
+});
+
+test('keeps the typed amount when the pasted text is unreadable', async () => {
+  const { typeAmount, pasteMessage } = await renderDeposit();
+  await typeAmount('400000');
+
+  await pasteMessage('See you at 3');
+
+  expect(await screen.findByText(/Couldn’t find one deposit/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Deposit amount')).toHaveDisplayValue('400,000');
+});
+
+test('keeps the chosen date when the pasted message has none', async () => {
+  const { user, pressButton, pasteMessage } = await renderDeposit();
+  await pressButton('Received on, Today, Feb 17');
+  await user.press(screen.getByLabelText(/February 15/));
+
+  await pasteMessage('가나기획님이 967,000원을 보냈어요');
+
+  expect(screen.getByRole('button', { name: 'Received on, Mon, Feb 15' })).toBeOnTheScreen();
+});
+
+test('discards the selection when another message is pasted', async () => {
+  const { user, typeAmount, pasteMessage } = await renderDeposit();
+  await typeAmount('400000');
   await user.press(screen.getByRole('checkbox', { name: /Menu/ }));
 
   await pasteMessage(createMessage('483,500'));

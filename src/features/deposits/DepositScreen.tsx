@@ -64,8 +64,7 @@ function DepositEditor({ unpaidPayments, onConfirm }: DepositEditorProps) {
   useDiscardConfirmation(allocations.length > 0);
 
   async function pasteMessage() {
-    depositAllocations.resetSelection();
-    await form.pasteMessage();
+    if (await form.pasteMessage()) depositAllocations.resetSelection();
   }
 
   return (
@@ -79,7 +78,7 @@ function DepositEditor({ unpaidPayments, onConfirm }: DepositEditorProps) {
         }
         footer={
           <DepositFooter
-            form={form}
+            hasAmount={form.amount !== null}
             depositAllocations={depositAllocations}
             onPaste={pasteMessage}
             onConfirm={() => onConfirm(allocations, form.date)}

@@ -1,30 +1,36 @@
 import { useMemo, useState } from 'react';
 
 import type { DepositForm } from './useDepositForm';
-import { allocateDeposit, findDepositMatches } from '../../domain/depositMatching';
+import { useManualAllocations } from './useManualAllocations';
+import { findDepositMatches } from '../../domain/depositMatching';
 import type { PaymentEntry } from '../../domain/entries';
-import { usePaymentSelection } from '../payments/usePaymentSelection';
 
 export type DepositAllocations = ReturnType<typeof useDepositAllocations>;
 
 /** Returns what the deposit would record: the selected match, or the payments that the user has selected. */
 export function useDepositAllocations({ amount, senderName }: DepositForm, unpaidPayments: PaymentEntry[]) {
   const [selectedMatchId, selectMatch] = useState<string | null>(null);
-  const manualSelection = usePaymentSelection(unpaidPayments);
+  const manual = useManualAllocations(amount ?? 0, unpaidPayments);
   const matches = useMemo(
     () => (amount === null ? [] : findDepositMatches({ amount, senderName }, unpaidPayments)),
     [amount, senderName, unpaidPayments],
   );
 
   const selectedMatch = matches.find((match) => match.id === selectedMatchId) ?? matches[0];
-  const allocations = manualSelection.isSelecting
-    ? allocateDeposit(amount ?? 0, manualSelection.selectedPayments)
-    : (selectedMatch?.allocations ?? []);
+  const isManual = manual.selection.isSelecting || selectedMatch === undefined;
 
   function resetSelection() {
     selectMatch(null);
-    manualSelection.endSelection();
+    manual.selection.endSelection();
   }
 
-  return { allocations, matches, selectedMatch, selectMatch, manualSelection, resetSelection };
+  return {
+    allocations: isManual ? manual.allocations : selectedMatch.allocations,
+    matches,
+    selectedMatch,
+    isManual,
+    manual,
+    selectMatch,
+    resetSelection,
+  };
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { groupDigits } from '../../domain/amount';
+import { groupDigits, parseAmount } from '../../domain/amount';
 import type { IsoDate } from '../../domain/dates';
 import { resolveMessageDate } from '../../domain/depositDate';
 import { isWithdrawalMessage, parseDepositMessage } from '../../domain/depositMessage';
@@ -9,7 +9,10 @@ import { positiveAmountSchema } from '../../domain/receiptForm';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useServices } from '../../services/services';
 import { useStoreState } from '../../store/useStore';
+import { showToast } from '../../ui/toast/showToast';
 import { translateReceiptError } from '../payments/translateReceiptError';
+
+type MessageError = 'emptyClipboard' | 'withdrawal' | 'unreadable';
 
 interface DepositDraft {
   amountText: string;
@@ -17,7 +20,7 @@ interface DepositDraft {
   /** `null` follows the current date. */
   date: IsoDate | null;
   messageText: string;
-  messageError: 'emptyClipboard' | 'withdrawal' | 'unreadable' | null;
+  messageError: MessageError | null;
 }
 
 const EMPTY_DRAFT: DepositDraft = {
@@ -38,22 +41,33 @@ export function useDepositForm() {
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const amountResult = draft.amountText === '' ? null : positiveAmountSchema.safeParse(draft.amountText);
 
-  async function pasteMessage() {
+  /** Resolves to whether the clipboard held a deposit. Any other text leaves the amount and the date unchanged. */
+  async function pasteMessage(): Promise<boolean> {
     const text = await clipboard.readText();
     Keyboard.dismiss();
-    setDraft(
-      text.trim() === ''
-        ? { ...EMPTY_DRAFT, messageError: 'emptyClipboard' }
-        : readMessage(text, currentDate),
-    );
+    const deposit = readDeposit(text, currentDate);
+    if (deposit) setDraft({ ...EMPTY_DRAFT, date: draft.date, ...deposit });
+    else showPasteError(getMessageError(text) ?? 'emptyClipboard');
+    return deposit !== null;
+  }
+
+  /** The message field, which shows `messageError`, is hidden while there is an amount. */
+  function showPasteError(messageError: MessageError) {
+    if (draft.amountText === '') setDraft({ ...draft, messageError });
+    else showToast({ message: t(`deposits.errors.${messageError}`), tone: 'error' });
   }
 
   function setMessageText(messageText: string) {
-    const nextDraft = messageText.trim() === '' ? EMPTY_DRAFT : readMessage(messageText, currentDate);
-    const isPastedDeposit =
-      nextDraft.amountText !== '' && Math.abs(messageText.length - draft.messageText.length) > 1;
-    // A pasted deposit empties the field, which makes room for the matches.
-    setDraft(isPastedDeposit ? nextDraft : { ...nextDraft, messageText });
+    const deposit = readDeposit(messageText, currentDate);
+    const isPasted = Math.abs(messageText.length - draft.messageText.length) > 1;
+    setDraft({
+      ...EMPTY_DRAFT,
+      date: draft.date,
+      ...deposit,
+      // A pasted deposit empties the field, which makes room for the matches.
+      messageText: deposit && isPasted ? '' : messageText,
+      messageError: deposit ? null : getMessageError(messageText),
+    });
   }
 
   function setAmountText(amountText: string) {
@@ -72,15 +86,17 @@ export function useDepositForm() {
   };
 }
 
-function readMessage(text: string, currentDate: IsoDate): DepositDraft {
+/** Reads a bank's message, or an amount copied by itself. The result has a `date` only when `text` has one. */
+function readDeposit(text: string, currentDate: IsoDate): Partial<DepositDraft> | null {
   const message = parseDepositMessage(text);
-  if (!message) {
-    return { ...EMPTY_DRAFT, messageError: isWithdrawalMessage(text) ? 'withdrawal' : 'unreadable' };
-  }
-  return {
-    ...EMPTY_DRAFT,
-    amountText: groupDigits(message.amount),
-    senderName: message.senderName,
-    date: resolveMessageDate(message.date, currentDate),
-  };
+  const amount = message?.amount ?? parseAmount(text);
+  if (!amount) return null;
+  const deposit = { amountText: groupDigits(amount), senderName: message?.senderName ?? null };
+  return message?.date ? { ...deposit, date: resolveMessageDate(message.date, currentDate) } : deposit;
+}
+
+/** Returns why `text`, which holds no deposit, was refused, or `null` when it is blank. */
+function getMessageError(text: string): MessageError | null {
+  if (text.trim() === '') return null;
+  return isWithdrawalMessage(text) ? 'withdrawal' : 'unreadable';
 }

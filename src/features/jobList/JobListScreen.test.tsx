@@ -166,8 +166,28 @@ test('marks the selected payments received together', async () => {
 
   await user.press(confirmButton);
 
-  expect(await screen.findByText('2 payments received')).toBeOnTheScreen();
+  expect(await screen.findByText('₩2,250,500 received')).toBeOnTheScreen();
   expect(getReceivedAmount(database, '2027-02')).toBe(2_250_500);
+});
+
+test('keeps a selected payment that a search hides', async () => {
+  const { user } = await renderJobList('/jobs?filter=unpaid');
+  await user.press(await screen.findByRole('button', { name: 'Select' }));
+  await user.press(screen.getByRole('checkbox', { name: /Launch reels/ }));
+
+  await user.paste(screen.getByLabelText('Search jobs, clients and notes'), '본식');
+  await user.press(screen.getByRole('checkbox', { name: /본식 촬영/ }));
+
+  expect(screen.getByRole('button', { name: 'Mark 2 received' })).toBeOnTheScreen();
+});
+
+test('shows on an overdue row when the client was last reminded', async () => {
+  const payday = { kind: 'midMonth', yearMonth: '2027-01' } as const;
+  const job = buildJob({ payments: [{ enteredAmount: 800_000, payday, lastRemindedDate: '2027-02-15' }] });
+
+  await renderApp({ url: '/jobs?filter=unpaid', jobs: [job] });
+
+  expect(await screen.findByText('Reminded Feb 15')).toBeOnTheScreen();
 });
 
 test('undoes every receipt of a selection', async () => {

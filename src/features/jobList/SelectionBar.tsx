@@ -1,10 +1,9 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { sumOutstandingAmounts } from '../../domain/payment';
 import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../../ui/Button';
+import { useAndroidBack } from '../../ui/screen/useAndroidBack';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { SCREEN_MARGIN } from '../../ui/theme/tokens';
@@ -22,17 +21,7 @@ export function SelectionBar({
   const styles = useStyles();
   const { t, formatAmount } = useLocalization();
   const { selectedPayments, endSelection } = selection;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        endSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [endSelection]),
-  );
+  useAndroidBack(endSelection);
 
   return (
     <View style={styles.bar}>

@@ -6,6 +6,7 @@ import { UnpaidRow } from './UnpaidRow';
 import { UnpaidSummary } from './UnpaidSummary';
 import type { JobListCriteria } from './useJobListCriteria';
 import { searchUnpaidPayments } from '../../database/queries/jobList';
+import { listUnpaidPayments } from '../../database/queries/payments';
 import type { PaymentEntry } from '../../domain/entries';
 import { sumOutstandingAmounts } from '../../domain/payment';
 import { groupUnpaidPayments, type UnpaidGroup } from '../../domain/unpaidGroups';
@@ -30,7 +31,8 @@ interface UnpaidListProps {
 export function UnpaidList({ criteria, onOpenPayment, onMarkSelectionReceived }: UnpaidListProps) {
   const { currentDate } = useStoreState();
   const payments = useQuery(searchUnpaidPayments, criteria.search);
-  const selection = usePaymentSelection(payments);
+  // The selection spans every unpaid payment, so that it survives a change of search.
+  const selection = usePaymentSelection(useQuery(listUnpaidPayments));
   const items = groupUnpaidPayments(payments, currentDate).flatMap((group) =>
     [null, ...group.payments].map((payment): UnpaidListItem => ({ group, payment })),
   );

@@ -9,6 +9,7 @@ import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 
 interface DifferenceOptionsProps {
+  /** Its `amount` is not 0. */
   difference: ReceiptDifference;
   resolution: DifferenceResolution;
   onChange: (resolution: DifferenceResolution) => void;
@@ -17,8 +18,6 @@ interface DifferenceOptionsProps {
 /** Asks what the difference between the typed amount and the net is. */
 export function DifferenceOptions({ difference, resolution, onChange }: DifferenceOptionsProps) {
   const { t, formatAmount } = useLocalization();
-  if (difference.amount === 0) return null;
-
   const amount = formatAmount(Math.abs(difference.amount));
   const options = listResolutions(difference);
   if (options.length === 1) {

@@ -1,4 +1,5 @@
 import { MissingPaymentPanel } from './MissingPaymentPanel';
+import type { PaymentAction } from './PaymentActions';
 import { PaymentEditor } from './PaymentEditor';
 import type { Job } from '../../domain/job';
 import { createPaymentEntry } from '../../domain/paymentEntry';
@@ -10,13 +11,14 @@ import { useStoreState } from '../../store/useStore';
 interface DraftPaymentPanelProps {
   job: Job;
   paymentId: string;
+  links?: PaymentAction[];
   onChange: (job: Job) => void;
   /** Called after `onChange`. */
   onClose: () => void;
 }
 
 /** `PaymentPanel` for a job that is being edited. It stores nothing. */
-export function DraftPaymentPanel({ job, paymentId, onChange, onClose }: DraftPaymentPanelProps) {
+export function DraftPaymentPanel({ job, paymentId, links, onChange, onClose }: DraftPaymentPanelProps) {
   const { t } = useLocalization();
   const { haptics } = useServices();
   const tag = useStoreState().tags.find(({ id }) => id === job.tagId);
@@ -37,6 +39,12 @@ export function DraftPaymentPanel({ job, paymentId, onChange, onClose }: DraftPa
   }
 
   return (
-    <PaymentEditor key={paymentId} payment={entry} onMarkReceived={markReceived} onChange={applyChange} />
+    <PaymentEditor
+      key={paymentId}
+      payment={entry}
+      links={links}
+      onMarkReceived={markReceived}
+      onChange={applyChange}
+    />
   );
 }

@@ -73,7 +73,7 @@ export function PaymentEditor({ payment, links = [], onMarkReceived, onChange, o
         onClearWriteOff={() => onChange({ kind: 'clearWriteOff' })}
       />
       <PaymentActions actions={actions} />
-      <PaymentRequestDates payment={payment} />
+      <PaymentRequestDates payment={payment} align="center" />
     </PaymentOverviewPanel>
   );
 }

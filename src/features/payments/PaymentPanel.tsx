@@ -1,7 +1,5 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import FileText from 'lucide-react-native/icons/file-text';
-import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 
 import { MissingPaymentPanel } from './MissingPaymentPanel';
@@ -9,6 +7,7 @@ import type { PaymentAction } from './PaymentActions';
 import { PaymentEditor } from './PaymentEditor';
 import { ReceivedConfirmation } from './ReceivedConfirmation';
 import { usePaymentUpdates } from './usePaymentUpdates';
+import { useRequestLinks } from './useRequestLinks';
 import type { PaymentUpdate } from '../../database/commands/receipts';
 import { listPaymentsByIds } from '../../database/queries/payments';
 import { useLocalization } from '../../i18n/useLocalization';
@@ -28,27 +27,20 @@ export function PaymentPanel({ paymentId, onClose, onBack }: PaymentPanelProps) 
   const [payment] = useQuery(listPaymentsByIds, [paymentId]);
   const { markReceived, updatePayment } = usePaymentUpdates();
   const [committedUpdates, setCommittedUpdates] = useState<PaymentUpdate[] | null>(null);
+  const requestLinks = useRequestLinks(paymentId, onClose);
   const leavePanel = onBack ?? onClose;
 
   if (committedUpdates) return <ReceivedConfirmation updates={committedUpdates} onFinish={leavePanel} />;
   if (!payment) return <MissingPaymentPanel onClose={leavePanel} />;
 
-  function createLink(label: string, icon: PaymentAction['icon'], href: Href): PaymentAction {
-    return {
-      label,
-      icon,
-      onPress() {
-        onClose();
-        router.navigate(href);
-      },
-    };
-  }
-
-  const jobLink = createLink(t('payments.actions.openJob'), Briefcase, `/job/${payment.job.id}`);
-  const requestLinks = [
-    createLink(t('payments.actions.invoice'), FileText, { pathname: '/invoice', params: { paymentId } }),
-    createLink(t('payments.remind'), Send, { pathname: '/remind', params: { paymentId } }),
-  ];
+  const jobLink: PaymentAction = {
+    label: t('payments.actions.openJob'),
+    icon: Briefcase,
+    onPress() {
+      onClose();
+      router.navigate(`/job/${payment.job.id}`);
+    },
+  };
 
   return (
     <PaymentEditor

@@ -5,7 +5,7 @@ import { useStoreState } from '../../store/useStore';
 import { Text } from '../../ui/Text';
 
 /** When `payment` was last invoiced and last reminded. */
-export function PaymentRequestDates({ payment }: { payment: Payment }) {
+export function PaymentRequestDates({ payment, align }: { payment: Payment; align?: 'center' }) {
   const { t, formatDate } = useLocalization();
   const { currentDate } = useStoreState();
   const { lastInvoicedDate, lastRemindedDate } = payment;
@@ -16,7 +16,7 @@ export function PaymentRequestDates({ payment }: { payment: Payment }) {
 
   if (!text) return null;
   return (
-    <Text variant="caption" color="secondary" align="center">
+    <Text variant="caption" color="secondary" align={align}>
       {text}
     </Text>
   );

@@ -18,7 +18,10 @@ interface ReceiptFormPanelProps extends ReceiptFormOptions {
   onBack?: () => void;
 }
 
-/** The amount and date of a receipt or refund. `children` follow the fields. */
+/**
+ * The amount and date of a receipt or refund. `children` follow the fields, except while a difference is
+ * shown: their actions ignore the typed amount, and Write off would be taken for an answer.
+ */
 export function ReceiptFormPanel({
   title,
   subtitle,
@@ -58,14 +61,15 @@ export function ReceiptFormPanel({
         badge={badge}
         onPressDate={() => setIsPickingDate(true)}
       />
-      {form.difference && (
+      {form.difference && form.difference.amount !== 0 ? (
         <DifferenceOptions
           difference={form.difference}
           resolution={form.resolution}
           onChange={form.setResolution}
         />
+      ) : (
+        children
       )}
-      {children}
     </SheetPanel>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { LargeAmount } from './AmountCard';
-import { sumSavedReceipts, usePaymentUpdates } from './usePaymentUpdates';
+import { sumSavedReceipts } from './usePaymentUpdates';
 import type { PaymentUpdate } from '../../database/commands/receipts';
 import { useLocalization } from '../../i18n/useLocalization';
 import { CatImage } from '../../ui/CatImage';
@@ -41,17 +41,12 @@ interface ReceivedConfirmationProps {
   onFinish: () => void;
 }
 
-/** Replaces a form after its receipts are stored. It plays a short animation, calls `onFinish` and offers Undo. */
+/** Replaces a form after its receipts are stored. It plays a short animation and calls `onFinish`. */
 export function ReceivedConfirmation({ updates, onFinish }: ReceivedConfirmationProps) {
   const styles = useStyles();
   const { t } = useLocalization();
-  const { showReceivedToast } = usePaymentUpdates();
   const isAnimated = !useReducedMotion();
-
-  const finishConfirmation = useEffectEvent(() => {
-    onFinish();
-    showReceivedToast(updates);
-  });
+  const finishConfirmation = useEffectEvent(onFinish);
 
   useEffect(() => {
     const timeout = setTimeout(finishConfirmation, DISPLAY_DURATION_MS);
@@ -79,7 +74,7 @@ export function ReceivedConfirmation({ updates, onFinish }: ReceivedConfirmation
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The top padding leaves room for the jelly toast, which a sheet draws over its content.
+  // The top padding leaves room for the Undo toast, which a sheet draws over its content.
   container: {
     flexGrow: 1,
     alignItems: 'center',

@@ -16,13 +16,10 @@ export function useMarkAllocationsReceived() {
 
   function markAllocationsReceived(allocations: Allocation[], date: IsoDate): void {
     if (hasCommittedRef.current) return;
-    const updates = allocations.map(({ payment, amount, correctedRate }): PaymentUpdate => {
-      const receipt = { id: generateId(), date, amount };
-      return {
-        payment,
-        change: { kind: 'saveReceipt', receipt, resolution: correctedRate ? 'correctRate' : 'keep' },
-      };
-    });
+    const updates = allocations.map(({ payment, amount, resolution }): PaymentUpdate => ({
+      payment,
+      change: { kind: 'saveReceipt', receipt: { id: generateId(), date, amount }, resolution },
+    }));
     if (!markReceived(updates)) return;
     hasCommittedRef.current = true;
     setCommittedUpdates(updates);

@@ -50,7 +50,6 @@ export const payments = {
   actions: { openJob: 'Open job', invoice: 'Invoice', writeOff: 'Write off', refund: 'Refund' },
   toasts: {
     receivedAmount: '{{amount}} received',
-    receivedSeveral: '{{paymentCount}} payments received',
     saveReceipt: 'Receipt updated',
     saveRefund: 'Refund saved',
     removeReceipt: 'Record removed',

@@ -51,8 +51,7 @@ export const payments: typeof english = {
   },
   actions: { openJob: '작업 보기', invoice: '청구서', writeOff: '안 받기', refund: '환불' },
   toasts: {
-    receivedAmount: '{{amount}}을 받았어요',
-    receivedSeveral: '입금 {{paymentCount}}건을 기록했어요',
+    receivedAmount: '{{amount}} 받음',
     saveReceipt: '입금 내역을 고쳤어요',
     saveRefund: '환불을 기록했어요',
     removeReceipt: '내역을 지웠어요',
