@@ -20,6 +20,13 @@ defineScreenshots('invoices', async ({ app, page, t, openApp, captureState }) =>
   await page.getByText(t('invoices.attached')).waitFor();
   await captureState('shared');
 
+  await openApp('/jobs?filter=unpaid');
+  await app.tap(page.getByRole('button', { name: t('payments.remind') }));
+  await captureState('overdue-message');
+  await app.tapButton(t('invoices.reminder.send'));
+  await app.tap(page.getByRole('button', { name: t('payments.markReceived') }));
+  await captureState('reminded');
+
   await openApp('/invoice?paymentId=deleted');
   await captureState('nothing-owed');
 
@@ -29,4 +36,20 @@ defineScreenshots('invoices', async ({ app, page, t, openApp, captureState }) =>
   await app.tapButton(t('common.save'));
   await page.getByText(t('common.validation.businessNumberInvalid')).waitFor();
   await captureState('sender-errors');
+});
+
+defineScreenshots('invoices-crowded', async ({ app, page, t, openApp, captureState }) => {
+  await openApp('/jobs', { data: 'crowded' });
+  await app.tap(page.getByRole('button', { name: t('payments.markReceived') }).first());
+  await app.tapButton(t('payments.actions.invoice'));
+  await app.tapButton(t('invoices.share'));
+  await page.getByText(t('invoices.attached')).waitFor();
+  await captureState('shared');
+
+  await app.tapButton(t('common.done'));
+  await page
+    .getByText(t('payments.history.invoicedOn', { date: '' }).trim())
+    .first()
+    .waitFor();
+  await captureState('invoiced');
 });

@@ -1,9 +1,10 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy, uniq } from 'es-toolkit';
 
-import { getYearMonth, type DateRange, type IsoDate } from './dates';
+import type { DateRange, IsoDate } from './dates';
 import type { PaymentEntry } from './entries';
 import type { InvoiceSender } from './invoiceSender';
 import type { Job } from './job';
+import { listPaidWork } from './paidWork';
 import { sumOutstandingAmounts } from './payment';
 import { sumTaxAmounts, type TaxAmounts } from './tax';
 import { createRequiredTextSchema } from './validation';
@@ -25,7 +26,7 @@ export interface InvoiceInput {
 }
 
 export interface Invoice extends InvoiceInput, TaxAmounts {
-  /** The earliest agreed date of the lines, or `null` when none has a payday. */
+  /** The agreed date of the whole `dueAmount`. `null` unless every line has the same one. */
   dueDate: IsoDate | null;
   paidAmount: number;
   dueAmount: number;
@@ -35,11 +36,11 @@ export const recipientNameSchema = createRequiredTextSchema(60);
 
 export function createInvoice(input: InvoiceInput): Invoice {
   const payments = input.lines.map((line) => line.payment);
-  const [dueDate = null] = payments.flatMap((payment) => payment.estimateDate ?? []).sort();
+  const [firstDate = null, ...otherDates] = uniq(payments.map((payment) => payment.estimateDate));
   return {
     ...input,
     ...sumTaxAmounts(payments),
-    dueDate,
+    dueDate: otherDates.length === 0 ? firstDate : null,
     paidAmount: sumBy(payments, (payment) => payment.paidAmount),
     dueAmount: sumOutstandingAmounts(payments),
   };
@@ -62,14 +63,10 @@ export function createInvoiceNumber(issueDate: IsoDate, issuedCount: number): st
   return `${issueDate.replaceAll('-', '')}-${String(issuedCount + 1).padStart(2, '0')}`;
 }
 
-function getWorkRange({ workItems }: Job, { settlement }: PaymentEntry): DateRange | null {
-  const paidItems = settlement
-    ? workItems.filter(
-        (item) =>
-          item.seriesId === settlement.seriesId && getYearMonth(item.startDate) === settlement.workMonth,
-      )
-    : workItems;
-  const dates = paidItems.flatMap((item) => [item.startDate, item.endDate]).sort();
+function getWorkRange({ workItems }: Job, payment: PaymentEntry): DateRange | null {
+  const dates = listPaidWork(payment, workItems)
+    .flatMap((item) => [item.startDate, item.endDate])
+    .sort();
   const [startDate] = dates;
   const endDate = dates.at(-1);
   return startDate && endDate ? { startDate, endDate } : null;

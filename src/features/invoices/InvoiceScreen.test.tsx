@@ -18,7 +18,7 @@ const jobs = [
   buildJob({
     id: 'menu',
     title: 'Menu board',
-    clientName: 'Oreum Coffee',
+    clientName: '(주)OREUM COFFEE',
     payments: [{ enteredAmount: 500_000 }],
   }),
   buildJob({
@@ -55,7 +55,7 @@ test('previews the amount left after tax and earlier receipts, in figures and Ko
   );
 });
 
-test("offers only the same client's unpaid payments", async () => {
+test('offers only the unpaid payments of the same client, however its name is spelt', async () => {
   const { user } = await openInvoice();
 
   const sheet = await openPaymentSheet(user);

@@ -1,7 +1,9 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
+import { AccountRow } from './AccountRow';
 import { InvoicePaymentsPanel } from './InvoicePaymentsPanel';
 import { InvoicePreview } from './InvoicePreview';
 import { PaymentRequestLoader, type PaymentRequest } from './PaymentRequestLoader';
@@ -39,6 +41,11 @@ function InvoiceEditor(request: PaymentRequest) {
     if (invoice) await issueInvoice(invoice);
   }
 
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsChoosingPayments(true);
+  }
+
   const closeSheet = () => setIsChoosingPayments(false);
   return (
     <>
@@ -56,18 +63,19 @@ function InvoiceEditor(request: PaymentRequest) {
           error={draft.recipientError}
           onChangeText={draft.setRecipientText}
         />
-        {draft.candidates.length > 1 && (
-          <ListCard>
+        <ListCard>
+          {draft.candidates.length > 1 && (
             <ListRow
               title={t('invoices.includedPayments')}
               value={t('invoices.selectedCount', {
                 selected: draft.selectedIds.length,
                 total: draft.candidates.length,
               })}
-              onPress={() => setIsChoosingPayments(true)}
+              onPress={openSheet}
             />
-          </ListCard>
-        )}
+          )}
+          <AccountRow sender={request.sender} />
+        </ListCard>
         <Section title={t('invoices.preview')}>
           <InvoicePreview invoice={draft.invoice} />
         </Section>

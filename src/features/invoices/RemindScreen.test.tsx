@@ -53,3 +53,22 @@ test('records the date of the reminder on the payment', async () => {
 
   expect(findJob(database, 'job-1').payments[0].lastRemindedDate).toBe('2027-02-17');
 });
+
+test('records no reminder when the share sheet is dismissed', async () => {
+  const { user, services, database } = await openReminder();
+  services.sharing.shouldDismissText = true;
+
+  await user.press(await screen.findByRole('button', SEND_BUTTON));
+
+  expect(findJob(database, 'job-1').payments[0].lastRemindedDate).toBeNull();
+});
+
+test('writes a corrected account number into the message', async () => {
+  const { user } = await openReminder();
+
+  await user.press(await screen.findByRole('button', { name: 'Pay to' }));
+  await user.paste(await screen.findByLabelText('Account number'), '333-22-1');
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue(/Saebom Bank 333-22-1/);
+});

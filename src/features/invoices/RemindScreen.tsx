@@ -2,6 +2,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AccountRow } from './AccountRow';
 import { formatReminderMessage } from './formatReminderMessage';
 import { PaymentRequestLoader, type PaymentRequest } from './PaymentRequestLoader';
 import { recordReminderMessage } from '../../database/commands/invoices';
@@ -11,6 +12,7 @@ import { useExecuteCommand } from '../../store/useExecuteCommand';
 import { useStoreState } from '../../store/useStore';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/form/TextField';
+import { ListCard } from '../../ui/ListCard';
 import { StackScreen } from '../../ui/screen/StackScreen';
 import { useDiscardConfirmation } from '../../ui/screen/useDiscardConfirmation';
 import { Text } from '../../ui/Text';
@@ -31,7 +33,8 @@ function ReminderMessageEditor({ payment, sender }: PaymentRequest) {
   const closeWithoutConfirmation = useDiscardConfirmation(editedMessage !== null);
   const message = editedMessage ?? formatReminderMessage(payment, sender, currentDate, localization);
 
-  function recordMessage() {
+  function recordMessage(isShared: boolean) {
+    if (!isShared) return;
     const { isCommitted } = executeCommand(recordReminderMessage, payment, {
       message: t('invoices.reminder.sent'),
     });
@@ -67,10 +70,16 @@ function ReminderMessageEditor({ payment, sender }: PaymentRequest) {
       <Text variant="caption" color="secondary" align="center">
         {t('invoices.reminder.hint')}
       </Text>
+      {/* An edited message no longer follows the stored account. */}
+      {editedMessage === null && (
+        <ListCard>
+          <AccountRow sender={sender} />
+        </ListCard>
+      )}
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { minHeight: 320, lineHeight: 24 },
+  message: { minHeight: 280, lineHeight: 24 },
 });

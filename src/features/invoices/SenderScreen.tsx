@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Info from 'lucide-react-native/icons/info';
 import { useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import { saveInvoiceSender } from '../../database/commands/invoices';
 import { findInvoiceSender } from '../../database/queries/invoices';
@@ -23,6 +24,9 @@ const EMPTY_SENDER: InvoiceSender = {
   businessNumber: '',
 };
 
+/** Each platform's keypad that has digits and a hyphen. */
+const ACCOUNT_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
+
 interface SenderScreenProps {
   /** `continue` leaves the route open after saving, for the screen that needs the details. */
   afterSave?: 'close' | 'continue';
@@ -32,7 +36,7 @@ export function SenderScreen({ afterSave = 'close' }: SenderScreenProps) {
   const { t } = useLocalization();
   const storedSender = useQuery(findInvoiceSender);
   const executeCommand = useExecuteCommand();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(invoiceSenderSchema),
     defaultValues: storedSender ?? EMPTY_SENDER,
   });
@@ -43,6 +47,14 @@ export function SenderScreen({ afterSave = 'close' }: SenderScreenProps) {
       message: t('invoices.sender.saved'),
     });
     if (isCommitted && afterSave === 'close') closeWithoutConfirmation();
+  }
+
+  function getNextKeyProps(nextName: keyof InvoiceSender) {
+    return {
+      returnKeyType: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => setFocus(nextName),
+    } as const;
   }
 
   return (
@@ -58,13 +70,24 @@ export function SenderScreen({ afterSave = 'close' }: SenderScreenProps) {
       {afterSave === 'continue' && (
         <Notice icon={Info} tone="sky" message={t('invoices.sender.introduction')} />
       )}
-      <FormTextField control={control} name="name" label={t('invoices.sender.name')} autoComplete="name" />
-      <FormTextField control={control} name="bankName" label={t('invoices.sender.bankName')} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('invoices.sender.name')}
+        autoComplete="name"
+        {...getNextKeyProps('bankName')}
+      />
+      <FormTextField
+        control={control}
+        name="bankName"
+        label={t('invoices.sender.bankName')}
+        {...getNextKeyProps('accountNumber')}
+      />
       <FormTextField
         control={control}
         name="accountNumber"
         label={t('invoices.sender.accountNumber')}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={ACCOUNT_KEYBOARD_TYPE}
       />
       <FormTextField
         control={control}

@@ -10,18 +10,18 @@ export function formatReminderMessage(
   payment: PaymentEntry,
   sender: InvoiceSender,
   currentDate: IsoDate,
-  { t, formatAmount, formatPayday }: Localization,
+  localization: Localization,
 ): string {
+  const { t, formatPayday } = localization;
   const requestKey =
     getPaymentState(payment, currentDate) === 'overdue' ? 'overdueRequest' : 'upcomingRequest';
-  const amountKey = payment.paidAmount > 0 ? 'remainingAmountLine' : 'amountLine';
   const paragraphs = [
     [
       t('invoices.reminder.greeting', { sender: sender.name }),
-      t(`invoices.reminder.${requestKey}`, { title: payment.job.title }),
+      t(`invoices.reminder.${requestKey}`, { title: formatTitle(payment, localization) }),
     ],
     [
-      t(`invoices.reminder.${amountKey}`, { amount: formatAmount(payment.outstandingAmount) }),
+      formatAmountLine(payment, localization),
       payment.payday &&
         t('invoices.reminder.paydayLine', { payday: formatPayday(payment.payday, currentDate) }),
       t('invoices.reminder.accountLine', {
@@ -33,4 +33,24 @@ export function formatReminderMessage(
     [t('invoices.reminder.closing')],
   ];
   return paragraphs.map((lines) => compact(lines).join('\n')).join('\n\n');
+}
+
+/** The monthly payments of a series share one job title, so each names its month of work. */
+function formatTitle({ job: { title }, settlement }: PaymentEntry, { t, formatMonth }: Localization): string {
+  if (!settlement) return title;
+  return t('invoices.reminder.monthlyTitle', { title, month: formatMonth(settlement.workMonth) });
+}
+
+/** Names the taxes that make the net differ from the fee that the client agreed to. */
+function formatAmountLine(payment: PaymentEntry, { t, formatAmount }: Localization): string {
+  const amount = formatAmount(payment.outstandingAmount);
+  if (payment.paidAmount > 0) return t('invoices.reminder.remainingAmountLine', { amount });
+
+  const rate = t(`common.withholdingRates.${payment.withholdingRate}`);
+  const taxNotes = compact([
+    payment.vatAmount > 0 && t('invoices.reminder.vatNote'),
+    payment.incomeTax > 0 && t('invoices.reminder.withholdingNote', { rate }),
+  ]);
+  const line = t('invoices.reminder.amountLine', { amount });
+  return taxNotes.length === 0 ? line : `${line} (${taxNotes.join(', ')})`;
 }

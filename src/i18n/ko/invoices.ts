@@ -4,7 +4,7 @@ export const invoices: typeof english = {
   title: '청구서',
   recipient: '받는 곳',
   recipientPlaceholder: '회사나 담당자 이름',
-  includedPayments: '함께 청구할 입금',
+  includedPayments: '청구할 항목',
   selectedCount: '{{total}}건 중 {{selected}}건',
   selectAll: '모두 선택',
   preview: '미리보기',
@@ -16,7 +16,7 @@ export const invoices: typeof english = {
   shareFailed: '공유 화면을 열지 못했어요.',
   nothingOwed: {
     title: '더 받을 돈이 없어요',
-    message: '이미 받았거나, 받지 않기로 했거나, 삭제된 입금이에요.',
+    message: '이미 정산했거나 삭제된 건이에요.',
   },
   sender: {
     title: '내 청구 정보',
@@ -44,7 +44,7 @@ export const invoices: typeof english = {
     subtotal: '공급가액 합계',
     incomeTax: '원천징수 소득세',
     localTax: '원천징수 지방소득세',
-    paidAmount: '이미 받은 금액',
+    paidAmount: '기입금액',
     dueAmount: '청구 금액',
     dueDate: '지급 기한 {{date}}',
     account: '입금 계좌',
@@ -62,10 +62,13 @@ export const invoices: typeof english = {
     upcomingRequest: '‘{{title}}’ 건의 입금 정보를 안내드립니다.',
     overdueRequest:
       '‘{{title}}’ 건의 입금이 아직 확인되지 않아 연락드립니다. 바쁘시겠지만 확인 부탁드립니다.',
+    monthlyTitle: '{{title}} {{month}}분',
+    vatNote: '부가세 포함',
+    withholdingNote: '{{rate}} 공제 후',
     amountLine: '금액: {{amount}}',
     remainingAmountLine: '남은 금액: {{amount}}',
-    paydayLine: '약속한 날짜: {{payday}}',
+    paydayLine: '입금 예정일: {{payday}}',
     accountLine: '계좌: {{bank}} {{number}} ({{holder}})',
-    closing: '이미 보내셨다면 이 메시지는 넘겨 주세요. 감사합니다.',
+    closing: '이미 입금하셨다면 양해 부탁드립니다. 감사합니다.',
   },
 };
