@@ -4,7 +4,7 @@ defineScreenshots('reminders', async ({ app, page, t, openApp, captureState }) =
   await openApp('/settings/reminders', { data: 'sample' });
   await captureState('off');
 
-  await app.tap(page.getByRole('switch', { name: t('reminders.kinds.deadline.name') }));
+  await app.tap(page.getByRole('switch', { name: t('common.scheduleTypes.deadline') }));
   await captureState('on');
 
   await openApp('/settings/reminders', { notificationPermission: 'denied' });

@@ -2,7 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SYSTEM_SETTINGS_URL } from '../../../dev/fakes/system';
 import { buildJob } from '../../../dev/sampleData/buildJob';
+import { createTestStore } from '../../../dev/testing/createTestStore';
 import { renderApp } from '../../../dev/testing/renderApp';
+import { saveScheduleType } from '../../database/commands/scheduleTypes';
 
 const BANNER = { name: /Notifications are off/ };
 
@@ -57,4 +59,22 @@ test('schedules the reminder on return from granting permission in the system se
   await act(() => services.system.emitForeground());
 
   await waitFor(() => expect(state.pending).toHaveLength(1));
+});
+
+test('names a reminder after its renamed schedule type', async () => {
+  const { store, services } = await createTestStore();
+  store.runCommand(saveScheduleType, { id: 'visit', name: 'Shoot', color: 'rose', isPayment: false });
+
+  await renderApp({ url: '/settings/reminders', services });
+
+  expect(await screen.findByRole('switch', { name: 'Shoot' })).toBeOnTheScreen();
+});
+
+test('schedules a reminder without a timer when the app leaves the foreground', async () => {
+  const { services, state } = await enableDeadlineReminder();
+  jest.clearAllTimers();
+
+  await act(async () => services.widgets.emitBackground());
+
+  expect(state.pending).toHaveLength(1);
 });

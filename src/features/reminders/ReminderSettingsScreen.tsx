@@ -6,9 +6,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 
+import { describeReminderKind } from './describeReminderKind';
 import { useReminderSettings } from './useReminderSettings';
 import type { ReminderKind, ReminderSetting } from '../../domain/settings';
 import { useLocalization } from '../../i18n/useLocalization';
+import { useStoreState } from '../../store/useStore';
 import { Avatar } from '../../ui/Avatar';
 import { TimeField } from '../../ui/form/TimeField';
 import { ListCard } from '../../ui/ListCard';
@@ -68,13 +70,14 @@ interface ReminderCardProps {
 }
 
 function ReminderCard({ kind, setting, onChange }: ReminderCardProps) {
-  const { t } = useLocalization();
-  const name = t(`reminders.kinds.${kind}.name`);
+  const localization = useLocalization();
+  const { t } = localization;
+  const { name, timing } = describeReminderKind(kind, useStoreState().scheduleTypes, localization);
   return (
     <ListCard>
       <SwitchRow
         title={name}
-        subtitle={t(`reminders.kinds.${kind}.timing`)}
+        subtitle={timing}
         leading={<Avatar {...AVATARS[kind]} size={36} />}
         isOn={setting.isEnabled}
         onChange={(isEnabled) => onChange({ isEnabled })}

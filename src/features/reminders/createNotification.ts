@@ -1,5 +1,6 @@
 import { DateTime, type Zone } from 'luxon';
 
+import { describeReminderKind } from './describeReminderKind';
 import type { Reminder } from '../../domain/reminders';
 import type { ScheduleType } from '../../domain/scheduleType';
 import { joinDetails } from '../../i18n/joinDetails';
@@ -28,16 +29,16 @@ function formatBody(
   { kind, entry, date }: Reminder,
   { localization, scheduleTypes }: NotificationContext,
 ): string {
-  const { t, formatPayday, formatScheduleTypeName, formatTime } = localization;
+  const { t, formatPayday, formatTime } = localization;
   switch (kind) {
     case 'payday':
       return t('reminders.paydayBody');
     case 'overdue':
       return t('reminders.overdueBody', { payday: formatPayday(entry.payday, date) });
     default: {
-      const name = scheduleTypes.find(({ id }) => id === kind)?.name ?? null;
+      const { name } = describeReminderKind(kind, scheduleTypes, localization);
       return joinDetails(
-        t('reminders.workBody', { type: formatScheduleTypeName({ id: kind, name }) }),
+        t('reminders.workBody', { type: name }),
         entry.startTime && formatTime(entry.startTime),
         entry.location,
       );

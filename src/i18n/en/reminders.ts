@@ -8,10 +8,8 @@ export const reminders = {
   permissionDenied: 'Notifications are off for Payday Cat, so reminders can’t reach you.',
   allow: 'Turn on',
   syncFailed: 'Couldn’t update your reminders. They’ll be retried with your next change.',
+  workTiming: 'The day before',
   kinds: {
-    deadline: { name: 'Deadline', timing: 'The day before' },
-    visit: { name: 'Visit', timing: 'The day before' },
-    meeting: { name: 'Meeting', timing: 'The day before' },
     payday: { name: 'Payday', timing: 'On the day, or the last day of a rough payday' },
     overdue: { name: 'Overdue payment', timing: 'The day after a missed payday' },
   },
