@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { createDate, getYearMonth, isIsoDate, type YearMonth } from '../../domain/dates';
+import { getYearMonth, isYearMonth, type YearMonth } from '../../domain/dates';
 import { useStoreState } from '../../store/useStore';
 
 export const INCOME_PERIODS = ['month', 'year'] as const;
@@ -10,12 +10,11 @@ type IncomePeriod = (typeof INCOME_PERIODS)[number];
 export function useIncomeRoute() {
   const parameters = useLocalSearchParams();
   const currentMonth = getYearMonth(useStoreState().currentDate);
-  const month = String(parameters.month);
   const period: IncomePeriod = parameters.period === 'year' ? 'year' : 'month';
 
   return {
     period,
-    selectedMonth: isIsoDate(createDate(month, 1)) ? month : currentMonth,
+    selectedMonth: isYearMonth(parameters.month) ? parameters.month : currentMonth,
     /** The current month is stored as no parameter, so that the selection follows the clock. */
     showPeriod(nextPeriod: IncomePeriod, yearMonth: YearMonth) {
       router.setParams({ period: nextPeriod, month: yearMonth === currentMonth ? undefined : yearMonth });

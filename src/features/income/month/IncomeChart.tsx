@@ -16,7 +16,9 @@ import { useTransitionDuration } from '../../../ui/theme/useTransitionDuration';
 
 const PLOT_HEIGHT = 160;
 /** From the window's edge to the chart, which extends into its card's padding to widen the touch targets. */
-const CHART_INSET = SCREEN_MARGIN + 7;
+const CHART_INSET = SCREEN_MARGIN + 2;
+/** Keeps the highlight of an outer column clear of the card's border. */
+const HIGHLIGHT_INSET = 2;
 
 interface IncomeChartProps {
   months: readonly YearMonth[];
@@ -50,7 +52,7 @@ export function IncomeChart({ months, selectedMonth, onSelect }: IncomeChartProp
         style={[
           styles.highlight,
           {
-            width: columnWidth,
+            width: columnWidth - 2 * HIGHLIGHT_INSET,
             backgroundColor: colors.fill,
             transform: [{ translateX: months.indexOf(selectedMonth) * columnWidth }],
             transitionProperty: 'transform',
@@ -82,6 +84,6 @@ export function IncomeChart({ months, selectedMonth, onSelect }: IncomeChartProp
 
 const styles = StyleSheet.create({
   chart: { height: PLOT_HEIGHT + MONTH_LABEL_HEIGHT, alignSelf: 'center' },
-  highlight: { position: 'absolute', top: 0, bottom: 0, borderRadius: RADII.field },
+  highlight: { position: 'absolute', top: 0, bottom: 0, left: HIGHLIGHT_INSET, borderRadius: RADII.field },
   columns: { flexDirection: 'row' },
 });
