@@ -33,6 +33,18 @@ defineScreenshots('settings-types', async ({ app, t, openApp, captureState }) =>
   await app.tapButton(longName);
   await app.tapButton(t('common.delete'));
   await captureState('delete');
+
+  await openApp('/job/sample-28');
+  await app.tapButton(t('jobEditor.schedule.addItem', { type: longName }));
+  await app.tap(app.sheet.getByRole('button').last());
+  await app.sheet.waitFor({ state: 'hidden' });
+  await app.tapButton(t('common.save'));
+  await app.page.getByText(t('jobEditor.saved')).waitFor();
+  await openApp('/settings/schedule-types');
+  await app.tapButton(longName);
+  await app.tapButton(t('common.delete'));
+  await app.tap(app.sheet.getByRole('radio').nth(1));
+  await captureState('move-items');
 });
 
 defineScreenshots('settings-tags', async ({ app, page, t, openApp, captureState }) => {

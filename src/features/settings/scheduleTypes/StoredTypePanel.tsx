@@ -8,8 +8,8 @@ import { useLocalization } from '../../../i18n/useLocalization';
 import { useExecuteCommand } from '../../../store/useExecuteCommand';
 import { useQuery } from '../../../store/useQuery';
 import { useStoreState } from '../../../store/useStore';
+import { useDestructiveConfirmation } from '../../../ui/useDestructiveConfirmation';
 import { ReplacementPanel } from '../ReplacementPanel';
-import { useDeleteConfirmation } from '../useDeleteConfirmation';
 
 interface StoredTypePanelProps {
   scheduleType: ScheduleType;
@@ -23,7 +23,7 @@ export function StoredTypePanel({ scheduleType, onClose }: StoredTypePanelProps)
   const typeId = scheduleType.id;
   const itemCount = useQuery(countItemsOfType, typeId);
   const executeCommand = useExecuteCommand();
-  const confirmDeletion = useDeleteConfirmation();
+  const confirmDeletion = useDestructiveConfirmation();
   const [isChoosingReplacement, setIsChoosingReplacement] = useState(false);
   const deleteTitle = t('settings.scheduleTypes.deleteTitle', { name: formatScheduleTypeName(scheduleType) });
 
@@ -33,8 +33,13 @@ export function StoredTypePanel({ scheduleType, onClose }: StoredTypePanelProps)
   }
 
   async function requestDeletion() {
+    const dialog = {
+      title: deleteTitle,
+      message: t('settings.scheduleTypes.unused'),
+      actionLabel: t('common.delete'),
+    };
     if (itemCount > 0) setIsChoosingReplacement(true);
-    else if (await confirmDeletion(deleteTitle, t('settings.scheduleTypes.unused'))) commitDeletion(null);
+    else if (await confirmDeletion(dialog)) commitDeletion(null);
   }
 
   if (!isChoosingReplacement) {

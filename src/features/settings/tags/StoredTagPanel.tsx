@@ -7,9 +7,9 @@ import { useLocalization } from '../../../i18n/useLocalization';
 import { useExecuteCommand } from '../../../store/useExecuteCommand';
 import { useQuery } from '../../../store/useQuery';
 import { useStoreState } from '../../../store/useStore';
+import { useDestructiveConfirmation } from '../../../ui/useDestructiveConfirmation';
 import { TagPanel } from '../../tags/TagPanel';
 import { ReplacementPanel } from '../ReplacementPanel';
-import { useDeleteConfirmation } from '../useDeleteConfirmation';
 
 /** Edits or deletes `tag`. */
 export function StoredTagPanel({ tag, onClose }: { tag: Tag; onClose: () => void }) {
@@ -17,7 +17,7 @@ export function StoredTagPanel({ tag, onClose }: { tag: Tag; onClose: () => void
   const { tags } = useStoreState();
   const jobCount = useQuery(countJobsWithTag, tag.id);
   const executeCommand = useExecuteCommand();
-  const confirmDeletion = useDeleteConfirmation();
+  const confirmDeletion = useDestructiveConfirmation();
   const [isChoosingReplacement, setIsChoosingReplacement] = useState(false);
   const deleteTitle = t('settings.tags.deleteTitle', { name: tag.name });
 
@@ -27,8 +27,13 @@ export function StoredTagPanel({ tag, onClose }: { tag: Tag; onClose: () => void
   }
 
   async function requestDeletion() {
+    const dialog = {
+      title: deleteTitle,
+      message: t('settings.tags.unused'),
+      actionLabel: t('common.delete'),
+    };
     if (jobCount > 0) setIsChoosingReplacement(true);
-    else if (await confirmDeletion(deleteTitle, t('settings.tags.unused'))) commitDeletion(null);
+    else if (await confirmDeletion(dialog)) commitDeletion(null);
   }
 
   if (!isChoosingReplacement) return <TagPanel tag={tag} onSaved={onClose} onDelete={requestDeletion} />;
