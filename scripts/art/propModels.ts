@@ -1,3 +1,4 @@
+import type { DrawnPropId } from './propDrawings';
 import * as bedroom from './props/bedroom';
 import * as catThings from './props/catThings';
 import * as cherryBlossom from './props/cherryBlossom';
@@ -17,7 +18,7 @@ import type { Model } from './rendering/model';
 import type { PropId } from '../../src/domain/room/propCatalog';
 
 /** Each module of `props/` exports its models under their catalogue ids. */
-export const PROP_MODELS: Record<PropId, Model> = {
+export const PROP_MODELS: Record<Exclude<PropId, DrawnPropId>, Model> = {
   ...bedroom,
   ...catThings,
   ...cherryBlossom,

@@ -43,6 +43,12 @@ export function drawGrid(grid: PixelGrid): Raster {
   return drawLayers(bounds, [[grid, 0, 0]]);
 }
 
+/** Flips `raster` horizontally about its anchor. */
+export function mirrorRaster(raster: Raster): Raster {
+  const offsetX = -raster.offsetX - raster.width;
+  return createRaster({ ...raster, offsetX }, (x, y) => getPixel(raster, -1 - x, y));
+}
+
 export function addOutline(raster: Raster): Raster {
   const { width, height, offsetX, offsetY } = raster;
   const bounds = { width: width + 2, height: height + 2, offsetX: offsetX - 1, offsetY: offsetY - 1 };

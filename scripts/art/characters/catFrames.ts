@@ -75,7 +75,6 @@ function drawWalkingAway(stride: number): Raster {
 }
 
 export const SITTING_CAT = drawSitting(parts.OPEN_EYES, tails.UPRIGHT_TAIL);
-export const SLEEPING_CAT = drawSleeping(0);
 
 /** The sitting cat, cropped to the size that `ui/CatImage` draws. */
 export const MASCOT = createRaster({ width: 24, height: 20, offsetX: -9, offsetY: -17 }, (x, y) =>
@@ -90,7 +89,7 @@ export const CAT_FRAMES = {
   ),
   walkTowards: WALK_STRIDES.map(drawWalkingTowards),
   walkAway: WALK_STRIDES.map(drawWalkingAway),
-  sleep: [SLEEPING_CAT, drawSleeping(1)],
+  sleep: [drawSleeping(0), drawSleeping(1)],
   happy: [drawSitting(parts.SMILE, tails.UPRIGHT_TAIL, -1), drawSitting(parts.SMILE, tails.OUTWARD_TAIL, 1)],
   celebrate: [drawSitting(parts.SMILE, tails.OUTWARD_TAIL), ...[2, 5, 2].map(drawJumping)],
 };

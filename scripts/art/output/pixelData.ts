@@ -2,7 +2,7 @@ import { compact, uniq } from 'es-toolkit';
 
 import { encodePixelRuns } from '../../../src/features/room/sprites/pixelRuns';
 import type { EncodedSprite } from '../../../src/features/room/sprites/spritePixels';
-import { SITTING_CAT, SLEEPING_CAT } from '../characters/catFrames';
+import { SITTING_CAT } from '../characters/catFrames';
 import type { Raster } from '../raster';
 import type { RenderedModels } from '../renderSprites';
 
@@ -17,7 +17,7 @@ function encodeSprite({ rows, ...bounds }: Raster): EncodedSprite {
 export function createPixelData({ shell, props }: RenderedModels) {
   return {
     shell: encodeSprite(shell),
-    cat: { sit: encodeSprite(SITTING_CAT), sleep: encodeSprite(SLEEPING_CAT) },
+    cat: encodeSprite(SITTING_CAT),
     props: Object.fromEntries(props.map(({ prop, rotations }) => [prop.id, rotations.map(encodeSprite)])),
   };
 }

@@ -1,31 +1,7 @@
 import { parseGrid } from '../pixelGrid';
-import type { Model, Shape, Vector } from '../rendering/model';
+import type { Model } from '../rendering/model';
 import { createCutout, paintBillboard } from '../rendering/paints';
-import {
-  box,
-  cone,
-  cylinder,
-  difference,
-  ellipsoid,
-  repeatShape,
-  rod,
-  sphere,
-  union,
-} from '../rendering/shapes';
-
-function createHalfMoon([x, y, z]: Vector): Shape {
-  return difference(ellipsoid([x, y, z - 4], [6.5, 2.5, 8.5]), box([x - 1, y - 1, z - 6], [11, 6, 6]));
-}
-
-export const songpyeon: Model = {
-  foot: [cone([3, 3, 0], [10, 10, 4], 1, 0.5), 'cocoa'],
-  plate: [cylinder([0, 0, 4], [16, 16, 1]), 'darkWood'],
-  pineNeedles: [cylinder([1.5, 1.5, 4], [13, 13, 1]), 'pine'],
-  yellowCake: [createHalfMoon([1, 3, 5]), 'yellow'],
-  greenCake: [createHalfMoon([8.5, 3, 5]), 'lime'],
-  pinkCake: [createHalfMoon([1, 10.5, 5]), 'pink'],
-  whiteCake: [createHalfMoon([8.5, 10.5, 5]), 'white'],
-};
+import { box, cone, cylinder, ellipsoid, repeatShape, rod, sphere, union } from '../rendering/shapes';
 
 export const silkLantern: Model = {
   base: [box([0, 5, 0], [7, 6, 2]), 'cocoa'],

@@ -1,7 +1,7 @@
 import { parseGrid } from '../pixelGrid';
 import { createLegs, createSpheres } from './sharedParts';
 import type { Model } from '../rendering/model';
-import { createCutout, paintBillboard, paintStripes } from '../rendering/paints';
+import { paintBillboard } from '../rendering/paints';
 import { box, cone, cylinder, difference, ellipsoid, ring, rod, union } from '../rendering/shapes';
 
 const PUMPKIN_FACE = parseGrid(
@@ -31,29 +31,6 @@ export const pumpkin: Model = {
     paintBillboard('orange', [8, 10, 6], PUMPKIN_FACE),
   ],
   stem: [rod([8, 8, 12], [9, 7, 15], 1.1), 'pine'],
-};
-
-const BAT = parseGrid(
-  { p: 'purple', y: 'yellow', t: 'straw' },
-  `
-    .......t.......
-    p......t......p
-    pp...p.t.p...pp
-    ppp..ppppp..ppp
-    pppp.pypyp.pppp
-    ppppppppppppppp
-    ppppppppppppppp
-    pp.pp.ppp.pp.pp
-    p...p.ppp.p...p
-    .......p.......
-  `,
-);
-
-export const batGarland: Model = {
-  ribbon: [box([1, 0, 55], [30, 0.5, 2]), paintStripes('x', 2, ['orange', 'butter'])],
-  leftBat: createCutout([0, 0, 45], BAT),
-  rightString: [box([23, 0, 50], [1, 0.25, 5]), 'straw', 'unlit'],
-  rightBat: createCutout([16, 0, 40], BAT),
 };
 
 export const witchHat: Model = {

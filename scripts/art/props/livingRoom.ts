@@ -1,5 +1,5 @@
 import { parseGrid } from '../pixelGrid';
-import { createLegs, createTrayTable } from './sharedParts';
+import { createLegs } from './sharedParts';
 import type { Model } from '../rendering/model';
 import { createCutout, paintDecal, paintStripes } from '../rendering/paints';
 import {
@@ -61,7 +61,14 @@ export const stool: Model = {
 };
 
 export const teaTable: Model = {
-  ...createTrayTable('wood'),
+  tableLegs: [
+    union(
+      repeatShape(box([1, 7, 0], [2, 2, 5]), 2, [12, 0, 0]),
+      repeatShape(box([7, 1, 0], [2, 2, 5]), 2, [0, 12, 0]),
+    ),
+    'cocoa',
+  ],
+  tableTop: [cylinder([0, 0, 5], [16, 16, 2]), 'wood'],
   teapot: [ellipsoid([4, 2, 7], [7, 7, 8]), 'paleMint'],
   lid: [sphere([7.5, 5.5, 16], 1.2), 'pine'],
   spout: [rod([5, 5.5, 9], [0.8, 5.5, 13], 0.8), 'paleMint'],

@@ -1,8 +1,7 @@
 import { parseGrid } from '../pixelGrid';
-import { createTrayTable } from './sharedParts';
 import type { Model, Shape } from '../rendering/model';
 import { createCutout, cycleColors, paintBillboard, paintDecal } from '../rendering/paints';
-import { box, cone, cylinder, ellipsoid, repeatShape, rod } from '../rendering/shapes';
+import { box, cone, cylinder, ellipsoid, repeatShape } from '../rendering/shapes';
 
 const KNOT_AND_TASSELS = parseGrid(
   { y: 'yellow' },
@@ -61,20 +60,6 @@ const KITE = parseGrid(
 
 export const shieldKite: Model = {
   kite: createCutout([1, 0, 32], KITE),
-};
-
-export const tteokguk: Model = {
-  ...createTrayTable('red'),
-  bowl: [cone([1.5, 1.5, 7], [12, 12, 5], 0.55, 1), 'gold'],
-  broth: [cylinder([2.5, 2.5, 11], [10, 10, 1]), 'linen'],
-  riceCakes: [
-    repeatShape(repeatShape(cylinder([3.7, 4, 12], [3.2, 2.6, 0.5]), 2, [4.4, 0, 0]), 2, [0, 4.4, 0]),
-    'white',
-    'unlit',
-  ],
-  egg: [box([6, 7, 12], [3, 2, 1]), 'yellow'],
-  springOnion: [box([7, 6, 12], [2, 1.5, 1.5]), 'pine'],
-  spoon: [rod([6, 14, 7.5], [12, 13, 7.5]), 'yellow'],
 };
 
 const SUN_MOON_AND_PEAKS = parseGrid(

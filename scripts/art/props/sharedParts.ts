@@ -2,7 +2,7 @@ import type { ColorName } from '../palette';
 import type { PixelGrid } from '../pixelGrid';
 import type { Model, Shape, Vector } from '../rendering/model';
 import { createCutout, paintStripes } from '../rendering/paints';
-import { box, cylinder, repeatShape, rod, sphere, union } from '../rendering/shapes';
+import { box, repeatShape, rod, sphere, union } from '../rendering/shapes';
 
 /** Returns a leg, two voxels thick, in each corner of the box at `corner`. */
 export function createLegs(corner: Vector, [width, depth, height]: Vector): Shape {
@@ -23,20 +23,6 @@ export function createTripod(hubHeight: number, height: number): Shape {
     rod(hub, [10, 1.5, 0.6]),
     rod(hub, [8, 8, height]),
   );
-}
-
-/** A low, round table on one cell. Its surface is at z = 7. */
-export function createTrayTable(color: ColorName): Model {
-  return {
-    tableLegs: [
-      union(
-        repeatShape(box([1, 7, 0], [2, 2, 5]), 2, [12, 0, 0]),
-        repeatShape(box([7, 1, 0], [2, 2, 5]), 2, [0, 12, 0]),
-      ),
-      'cocoa',
-    ],
-    tableTop: [cylinder([0, 0, 5], [16, 16, 2]), color],
-  };
 }
 
 /** A window two cells wide. `view` is 22 × 18 pixels. */

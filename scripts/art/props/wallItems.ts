@@ -50,40 +50,6 @@ export const wallCalendar: Model = {
   page: createCutout([2, 0, 37], CALENDAR_PAGE),
 };
 
-const CAT_CLOCK = parseGrid(
-  { o: 'ginger', d: 'darkGinger', p: 'pink', w: 'white', k: 'outline', r: 'red' },
-  `
-    oo...........oo
-    ooo.........ooo
-    opoo.......oopo
-    oppo.......oppo
-    oppoo.....ooppo
-    ooooodododooooo
-    oooowwwwwwwoooo
-    ooowwwwkwwwwooo
-    oowwwwwkwwwwwoo
-    oowwwwwkwwwwwoo
-    oowwwwwkwwwwwoo
-    oodwwwwrkkkwdoo
-    oowwwwwwwwwwwoo
-    oowwwwwwwwwwwoo
-    ooowwwwwwwwwooo
-    .ooowwwdwwwooo.
-    ..ooooooooooo..
-    ......dd.......
-    ......oo.......
-    ......oo.......
-    ......dd.......
-    ......oo...dd..
-    ......ooo.ooo..
-    .......odooo...
-  `,
-);
-
-export const wallClock: Model = {
-  clock: createCutout([0, 0, 33], CAT_CLOCK),
-};
-
 const HANGING_PHOTOS = parseGrid(
   { t: 'straw', w: 'white', s: 'sky', g: 'leaf', p: 'blush', j: 'jelly', o: 'ginger', l: 'lilac' },
   `

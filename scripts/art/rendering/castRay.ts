@@ -24,7 +24,7 @@ function getRayPoint({ origin, direction }: Ray, depth: number): Vector {
 /** Returns the depths between which `ray` is inside the bounding box; `near < far` when it misses. */
 function clipRay({ origin, direction }: Ray, { min, max }: Shape): { near: number; far: number } {
   let near = Infinity;
-  let far = -near;
+  let far = -Infinity;
   for (const axis of AXES) {
     const isAscending = direction[axis] > 0;
     const entryDepth = ((isAscending ? max : min)[axis] - origin[axis]) / direction[axis];

@@ -3,7 +3,7 @@ import type { CatalogEntry } from './propCatalog';
 export const SEASONAL_PROPS = {
   luckyPouch: { ko: '복주머니', en: 'Lucky pouch', category: 'smallItem', price: 20, season: 'seollal' },
   shieldKite: { ko: '방패연', en: 'Shield kite', category: 'wallItem', price: 30, season: 'seollal' },
-  tteokguk: { ko: '떡국 한 상', en: 'Rice cake soup', category: 'smallItem', price: 40, season: 'seollal' },
+  tteokguk: { ko: '떡국 한 그릇', en: 'Rice cake soup', category: 'smallItem', price: 40, season: 'seollal' },
   foldingScreen: {
     ko: '일월오봉도 병풍',
     en: 'Folding screen',
@@ -61,7 +61,7 @@ export const SEASONAL_PROPS = {
   },
   moonRabbit: { ko: '달토끼', en: 'Moon rabbit', category: 'smallItem', price: 70, season: 'chuseok' },
 
-  pumpkin: { ko: '호박 등', en: 'Jack-o’-lantern', category: 'smallItem', price: 20, season: 'halloween' },
+  pumpkin: { ko: '호박 랜턴', en: 'Jack-o’-lantern', category: 'smallItem', price: 20, season: 'halloween' },
   batGarland: {
     ko: '박쥐 가랜드',
     en: 'Bat garland',

@@ -36,6 +36,10 @@ export function projectCell(x: number, y: number): Point {
   };
 }
 
+export function projectCellCenter({ x, y }: Point): Point {
+  return projectCell(x + 0.5, y + 0.5);
+}
+
 /** Returns the canvas position of a wall pixel. `column` counts from the back corner, `row` from the top. */
 export function projectWallPixel(wall: Wall, column: number, row: number): Point {
   return {

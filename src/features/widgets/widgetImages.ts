@@ -4,6 +4,7 @@ import { encodePng, type Bitmap } from './encodePng';
 import type { Room } from '../../domain/room/room';
 import {
   projectCell,
+  projectCellCenter,
   projectWallPixel,
   ROOM_HEIGHT,
   ROOM_ORIGIN,
@@ -46,7 +47,7 @@ export function renderRoomImage({ wallpaper, placedProps }: RoomAppearance): Uin
   drawSprite(bitmap, getRoomShellPixels(), ROOM_ORIGIN);
   for (const object of layOutRoom(placedProps)) {
     if (object.kind === 'cat') {
-      drawSprite(bitmap, getCatPixels('sit'), projectCell(object.area.x + 0.5, object.area.y + 0.5));
+      drawSprite(bitmap, getCatPixels(), projectCellCenter(object.area));
     } else {
       const { propId, rotation, x, y } = object.placedProp;
       drawSprite(bitmap, getPropPixels(propId, rotation), projectCell(x, y));
@@ -56,7 +57,7 @@ export function renderRoomImage({ wallpaper, placedProps }: RoomAppearance): Uin
 }
 
 export function renderCatImage(): Uint8Array {
-  const sprite = getCatPixels('sit');
+  const sprite = getCatPixels();
   const bitmap = createBitmap(sprite.width, sprite.height);
   drawSprite(bitmap, sprite, { x: -sprite.offsetX, y: -sprite.offsetY });
   return encodePng(bitmap, CAT_SCALE);

@@ -32,6 +32,6 @@ export function getRoomShellPixels(): SpritePixels {
   return decodeSprite(pixelData.shell);
 }
 
-export function getCatPixels(pose: keyof typeof pixelData.cat): SpritePixels {
-  return decodeSprite(pixelData.cat[pose]);
+export function getCatPixels(): SpritePixels {
+  return decodeSprite(pixelData.cat);
 }
