@@ -65,7 +65,7 @@ function getModifierStyle(modifier: ViewModifier): CSSProperties {
     padding: { padding: `${modifier.top}px ${modifier.end}px ${modifier.bottom}px ${modifier.start}px` },
     paddingAll: { padding: Number(modifier.all) },
     size: { width: Number(modifier.width), height: Number(modifier.height) },
-    width: { width: Number(modifier.width), maxWidth: 'none' },
+    width: { width: Number(modifier.width) },
   };
   return styles[modifier.$type] ?? {};
 }

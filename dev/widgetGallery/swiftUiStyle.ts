@@ -65,8 +65,6 @@ function getModifierStyle(modifier: ViewModifier, node: ViewNode): CSSProperties
       return { overflow: 'hidden', borderRadius: Number(modifier.cornerRadius ?? 999) };
     case 'font':
       return { fontSize: Number(modifier.size), fontWeight: FONT_WEIGHTS[String(modifier.weight)] };
-    case 'fixedSize':
-      return { textOverflow: 'clip' };
     case 'multilineTextAlignment':
       return { textAlign: 'center', whiteSpace: 'normal' };
     case 'strikethrough':

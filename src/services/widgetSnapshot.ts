@@ -17,7 +17,9 @@ export interface WidgetRow {
 export type DayPeriod = 'allDay' | 'morning' | 'afternoon' | 'evening';
 
 export interface WidgetChip {
+  /** Short enough for the narrowest chip. */
   title: string;
+  accessibilityLabel: string;
   /** `HH:mm`, or `null` for an item with no time. */
   time: string | null;
   period: DayPeriod;

@@ -36,6 +36,7 @@ export function createAndroidViews(
   }
 
   return {
+    chipFontSize: 9,
     getEqualLength: (androidLength) => androidLength,
 
     Root({ url, fill, inset, children }) {
@@ -82,10 +83,8 @@ export function createAndroidViews(
         textAlign: overflow === 'wrap' ? 'center' : 'start',
         textDecoration: isStruckThrough ? 'lineThrough' : 'none',
       } as const;
-      // Glance always adds an ellipsis. A view wider than its parent moves it outside the visible area.
-      const modifiers = overflow === 'clip' ? [ui.width(200)] : [];
       return (
-        <ui.Text color={color} maxLines={overflow === 'wrap' ? 2 : 1} style={style} modifiers={modifiers}>
+        <ui.Text color={color} maxLines={overflow === 'wrap' ? 2 : 1} style={style}>
           {text}
         </ui.Text>
       );

@@ -32,6 +32,7 @@ export function createIosViews(environment: WidgetEnvironment, imageDirectoryUri
   }
 
   return {
+    chipFontSize: 10,
     getEqualLength: () => 'fill',
 
     Root({ url, fill, inset, children }) {
@@ -94,12 +95,6 @@ export function createIosViews(environment: WidgetEnvironment, imageDirectoryUri
     }) {
       const overflowModifiers = {
         ellipsis: [ui.lineLimit(1)],
-        clip: [
-          ui.lineLimit(1),
-          ui.fixedSize(),
-          createFrames('fill', undefined, 'leading'),
-          ui.clipped(),
-        ].flat(),
         shrink: [ui.lineLimit(1), ui.minimumScaleFactor(0.5)],
         wrap: [ui.lineLimit(2), ui.multilineTextAlignment('center')],
       };

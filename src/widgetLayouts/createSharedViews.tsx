@@ -3,7 +3,7 @@ import type { Colors } from '../ui/theme/colors';
 
 export function createSharedViews(views: PlatformViews, colors: Colors, catImageName: string): SharedViews {
   'widget';
-  const { Stack, SpaceBetween, Label, Picture } = views;
+  const { Stack, SpaceBetween, Label, Picture, chipFontSize } = views;
 
   function Cat({ size }: { size: number }) {
     return <Picture imageName={catImageName} size={size} />;
@@ -71,15 +71,21 @@ export function createSharedViews(views: PlatformViews, colors: Colors, catImage
       if (tone === 'holiday') {
         return (
           <Stack width="fill" height={height} alignX="center" alignY="center">
-            <Label text={title} size={9} weight="semibold" color={colors.tones.overdue.text} />
+            <Label text={title} size={chipFontSize - 1} weight="semibold" color={colors.tones.overdue.text} />
           </Stack>
         );
       }
       const { text: color, fill } = colors.tones[tone];
       return (
-        <Stack width="fill" height={height} alignY="center" paddingX={2} fill={fill} radius={4}>
-          {hasTime && time && <Label text={time} size={9} color={color} overflow="clip" />}
-          <Label text={title} size={height < 15 ? 9 : 10} weight="semibold" color={color} overflow="clip" />
+        <Stack width="fill" height={height} alignX="center" alignY="center" fill={fill} radius={4}>
+          {hasTime && time && <Label text={time} size={9} color={color} />}
+          <Label
+            text={title}
+            size={height < 15 ? 9 : chipFontSize}
+            weight="semibold"
+            color={color}
+            overflow="shrink"
+          />
         </Stack>
       );
     },

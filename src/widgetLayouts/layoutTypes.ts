@@ -50,7 +50,7 @@ export interface LabelProps {
   color: string;
   weight?: 'regular' | 'semibold' | 'bold';
   /** What happens to text that is too wide. `wrap` centres it on two lines. The default is `ellipsis`. */
-  overflow?: 'ellipsis' | 'clip' | 'shrink' | 'wrap';
+  overflow?: 'ellipsis' | 'shrink' | 'wrap';
   isStruckThrough?: boolean;
   isPrivacySensitive?: boolean;
 }
@@ -67,6 +67,8 @@ export interface PlatformViews {
   Marker: ComponentType<{ width: number; height: number; color: string }>;
   Picture: ComponentType<{ imageName: string; size: Length; accessibilityLabel?: string }>;
   ProgressBar: ComponentType<{ fraction: number; color: string; trackColor: string }>;
+  /** The largest size at which a `WidgetChip` title fits a day's column. */
+  chipFontSize: number;
   /** Returns the length of siblings that divide their parent equally. Glance has no weights here, so it uses `androidLength`. */
   getEqualLength(androidLength: number): Length;
 }

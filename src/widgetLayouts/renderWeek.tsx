@@ -50,8 +50,11 @@ export function renderWeek({ content, family, colors, views }: LayoutContext<'We
 
   function renderChips({ url }: WidgetDay, chips: WidgetChip[], hasTime = false) {
     if (chips.length === 0) return null;
+    const accessibilityLabel = chips
+      .map((chip) => `${chip.time ?? ''} ${chip.accessibilityLabel}`)
+      .join(', ');
     return (
-      <Stack width="fill" gap={2} link={{ url }}>
+      <Stack width="fill" gap={2} link={{ url, accessibilityLabel }}>
         {chips.map((chip, index) => (
           <Chip key={index} chip={chip} height={hasTime ? 28 : 15} hasTime={hasTime} />
         ))}

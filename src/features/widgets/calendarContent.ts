@@ -92,13 +92,17 @@ function hasItems(day: ScheduleDay): boolean {
 }
 
 function createHolidayChip(title: string): WidgetChip {
-  return { title, time: null, period: 'allDay', tone: 'holiday' };
+  return { title, accessibilityLabel: title, time: null, period: 'allDay', tone: 'holiday' };
 }
 
-function createItemChip({ kind, chipTitle, startTime, tone }: DayItem, isPastDay: boolean): WidgetChip {
+function createItemChip(
+  { kind, title, chipTitle, startTime, tone }: DayItem,
+  isPastDay: boolean,
+): WidgetChip {
   const isOverdue = kind === 'payday' && isPastDay;
   return {
     title: chipTitle,
+    accessibilityLabel: title,
     time: startTime,
     period: getDayPeriod(startTime),
     tone: isOverdue ? 'overdue' : tone,

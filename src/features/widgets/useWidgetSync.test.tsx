@@ -3,8 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { buildDeviceEvent } from '../../../dev/sampleData/buildDeviceEvent';
 import { buildJob } from '../../../dev/sampleData/buildJob';
+import { createDevice, exportArchive } from '../../../dev/testing/backupDevices';
 import { getWidgetContent } from '../../../dev/testing/createTestSnapshot';
-import { findDialog, findSheet, renderApp } from '../../../dev/testing/renderApp';
+import { pressButtons } from '../../../dev/testing/pressButtons';
+import { findSheet, renderApp } from '../../../dev/testing/renderApp';
 import { findJob } from '../../database/queries/jobs';
 
 const JOB = buildJob({ title: 'Shoot', workItems: [{ startDate: '2027-02-17' }] });
@@ -37,7 +39,7 @@ test('rewrites the snapshot without delay when the user leaves the app', async (
   const { user, services } = await renderSyncedApp();
   await user.press((await findSheet()).getByRole('checkbox'));
 
-  await act(async () => services.widgets.emitBackground());
+  await act(async () => services.system.emitBackground());
 
   expect(listTodayRows(services)).toMatchObject([{ isDone: true }]);
 });
@@ -53,12 +55,23 @@ test('reads the device calendar again on return to the foreground', async () => 
   expect(listTodayRows(services)).toMatchObject([{ title: 'Shoot' }, { title: 'Dentist' }]);
 });
 
-test('leaves no job in the snapshot after all data is cleared', async () => {
-  const { user, services } = await renderSyncedApp('/settings/backup');
+test('rewrites the snapshot after an import', async () => {
+  const jobs = [buildJob({ title: 'Imported class', workItems: [{ startDate: '2027-02-17' }] })];
+  const { services } = await renderSyncedApp('/settings/backup');
+  const content = await exportArchive(await createDevice({ jobs }));
+  services.filePickers.setNextSelection([{ fileName: 'backup.tar', content }]);
 
-  await user.press(screen.getByRole('button', { name: /^Clear all data/ }));
-  await user.press((await findDialog()).getByRole('button', { name: 'Skip backup' }));
-  await user.press((await findDialog()).getByRole('button', { name: 'Clear everything' }));
+  await pressButtons('Import a backup', 'Replace my data');
+  await screen.findByText('Backup imported');
+  await runPendingSync();
+
+  expect(listTodayRows(services)).toMatchObject([{ title: 'Imported class' }]);
+});
+
+test('leaves no job in the snapshot after all data is cleared', async () => {
+  const { services } = await renderSyncedApp('/settings/backup');
+
+  await pressButtons('Clear all data', 'Skip backup', 'Clear everything');
   await screen.findByText('All data cleared');
   await runPendingSync();
 

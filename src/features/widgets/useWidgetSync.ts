@@ -49,5 +49,5 @@ export function useWidgetSync(): void {
   }, [services, localization, revision, currentDate, delayMs]);
 
   // Timers stop in the background, so this sync has no delay.
-  useEffect(() => services.widgets.subscribeToBackground(() => enqueueSync()), [services]);
+  useEffect(() => services.system.subscribeToBackground(() => enqueueSync()), [services]);
 }

@@ -75,7 +75,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
 
   test('shows times in the large week', () => {
     expect(renderTexts('WeekWidget', WRITE_TIME, 'systemLarge').join(' ')).toContain(
-      'Afternoon 14:00 Studio shoot',
+      'Afternoon 14:00 Studio',
     );
   });
 

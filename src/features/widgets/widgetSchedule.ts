@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit';
 
+import { clipChipTitle } from './clipChipTitle';
 import { getDayUrl, getJobUrl } from './widgetUrls';
 import type { AgendaEntry, CalendarEntry, PaydayEntry } from '../../domain/calendarEntries';
 import type { ClockTime, IsoDate } from '../../domain/dates';
@@ -86,7 +87,7 @@ function describeAgendaEntry(entry: AgendaEntry, date: IsoDate, context: Schedul
   const { startTime, endTime, endDate } = entry.kind === 'workItem' ? entry.item : entry.event;
   const common = {
     title,
-    chipTitle: title,
+    chipTitle: clipChipTitle(title),
     startTime: date === entry.startDate ? startTime : null,
     endTime: date === endDate ? endTime : null,
   };
