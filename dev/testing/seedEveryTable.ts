@@ -1,6 +1,7 @@
 import { DOCUMENT, LINK, PHOTO } from './attachmentFixtures';
 import { recordBackup } from '../../src/database/commands/backups';
 import { saveJob } from '../../src/database/commands/jobs';
+import { updateRoomPreferences } from '../../src/database/commands/roomPreferences';
 import { updateSettings } from '../../src/database/commands/settings';
 import { saveTag } from '../../src/database/commands/tags';
 import type { CommandContext } from '../../src/database/database';
@@ -40,7 +41,7 @@ export function seedEveryTable(context: CommandContext): void {
     .insert(schema.wallpaperDrawings)
     .values({ id: 'drawing-1', pixels: '1'.repeat(256), createdAt: 1 })
     .run();
-  database.insert(schema.roomPreferences).values({ id: 1, catName: '치즈', wallpaperId: 'drawing-1' }).run();
+  updateRoomPreferences(context, { catName: '치즈', wallpaperId: 'drawing-1' });
   database.insert(schema.invoices).values({ number: '20270217-01', issueDate: '2027-02-17' }).run();
   database
     .insert(schema.invoiceSenders)

@@ -4,14 +4,23 @@ import type { Wallpaper } from '../../domain/room/wallpaper';
 import type { CommandContext } from '../database';
 import { roomPreferences, wallpaperDrawings } from '../schema';
 
-type RoomPreferenceChanges = Omit<typeof roomPreferences.$inferInsert, 'id'>;
+type RoomPreferenceChanges = Pick<typeof roomPreferences.$inferInsert, 'catName' | 'wallpaperId'>;
 
-export function updateRoomPreferences({ database }: CommandContext, changes: RoomPreferenceChanges): void {
+export function updateRoomPreferences(
+  { database, now }: CommandContext,
+  changes: RoomPreferenceChanges,
+): void {
+  const updatedAt = now.toMillis();
   database
     .insert(roomPreferences)
-    .values({ id: 1, ...changes })
-    .onConflictDoUpdate({ target: roomPreferences.id, set: changes })
+    .values({ id: 1, ...changes, createdAt: updatedAt, updatedAt })
+    .onConflictDoUpdate({ target: roomPreferences.id, set: { ...changes, updatedAt } })
     .run();
+}
+
+/** Lets the backup suggestion know that the room has changed. */
+export function recordRoomChange(context: CommandContext): void {
+  updateRoomPreferences(context, {});
 }
 
 /** Stores the drawing and hangs it on the walls. */
@@ -25,6 +34,7 @@ export function saveWallpaperDrawing(context: CommandContext, { id, pixels }: Wa
 }
 
 /** When the drawing is on the walls, `getRoom` falls back to the default pattern. */
-export function deleteWallpaperDrawing({ database }: CommandContext, drawingId: string): void {
-  database.delete(wallpaperDrawings).where(eq(wallpaperDrawings.id, drawingId)).run();
+export function deleteWallpaperDrawing(context: CommandContext, drawingId: string): void {
+  context.database.delete(wallpaperDrawings).where(eq(wallpaperDrawings.id, drawingId)).run();
+  recordRoomChange(context);
 }

@@ -43,13 +43,13 @@ test.each([
   expect(store.runCommand(purchaseProp, 'luckyPouch')).toBe(isPurchased);
 });
 
-test('stores a purchased prop that has no free placement', async () => {
+test('places a purchased prop that has no free placement instead of the prop in its way', async () => {
   const { store } = await createStoreWithJelly(100);
 
   store.runCommand(purchaseProp, 'pawRug');
 
-  expect(store.runQuery(getRoom).ownedPropIds).toContain('pawRug');
-  expect(findPlacedProp(store.runQuery(getRoom), 'pawRug')).toBeUndefined();
+  expect(findPlacedProp(store.runQuery(getRoom), 'pawRug')).toEqual(buildPlacedProp('pawRug', 2, 1));
+  expect(findPlacedProp(store.runQuery(getRoom), 'rug')).toBeUndefined();
 });
 
 test('returns to the starter props after all data is cleared', async () => {

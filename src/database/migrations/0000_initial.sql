@@ -138,6 +138,8 @@ CREATE TABLE `room_preference` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`cat_name` text,
 	`wallpaper_id` text,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
 	CONSTRAINT "room_preference_single_row" CHECK("room_preference"."id" = 1)
 );
 --> statement-breakpoint

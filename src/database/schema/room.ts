@@ -3,7 +3,7 @@ import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Rotation } from '../../domain/room/roomGeometry';
 
-/** Has no row until the user names the cat or chooses a wallpaper. */
+/** Has no row until the user changes the room. */
 export const roomPreferences = sqliteTable(
   'room_preference',
   {
@@ -11,6 +11,9 @@ export const roomPreferences = sqliteTable(
     catName: text('cat_name'),
     /** The id of a starter pattern or of a `wallpaper_drawing`. */
     wallpaperId: text('wallpaper_id'),
+    /** The first and the latest change to any part of the room, in milliseconds since the Unix epoch. */
+    createdAt: integer('created_at').notNull(),
+    updatedAt: integer('updated_at').notNull(),
   },
   (table) => [check('room_preference_single_row', sql`${table.id} = 1`)],
 );

@@ -26,10 +26,17 @@ export function findPlacedProp({ placedProps }: Room, propId: PropId | null): Pl
   return placedProps.find((placedProp) => placedProp.propId === propId);
 }
 
-/** Adds `propId` where buying it would place it. With no space left, it replaces the props in its way. */
-export function listPropsWithPreview(room: Room, propId: PropId | null): PlacedProp[] {
+/**
+ * Returns the placed props once `propId` is among them. With no space left, it replaces the props in its way.
+ * The shop's preview and the command that adds a prop both follow it.
+ */
+export function listPropsAfterAdding(room: Room, propId: PropId | null): PlacedProp[] {
   if (propId === null || findPlacedProp(room, propId)) return room.placedProps;
-  const preview = findFreePlacement(room.placedProps, propId) ?? findFreePlacement([], propId);
-  if (!preview) return room.placedProps;
-  return [...room.placedProps.filter((placedProp) => isPlacementValid([placedProp], preview)), preview];
+  const addedProp = findFreePlacement(room.placedProps, propId) ?? findFreePlacement([], propId);
+  if (!addedProp) return room.placedProps;
+  const placedProps = [addedProp];
+  for (const placedProp of room.placedProps) {
+    if (isPlacementValid(placedProps, placedProp)) placedProps.push(placedProp);
+  }
+  return placedProps;
 }

@@ -35,6 +35,7 @@ export function RoomPanel({ editor }: { editor: RoomEditor }) {
       {tab === 'shop' && (
         <ShopPanel
           selectedPropId={selectedPropId}
+          height={contentHeight}
           onSelect={selectProp}
           onPurchased={editor.markSelectionPurchased}
           onArrange={arrangeProp}

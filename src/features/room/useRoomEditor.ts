@@ -5,7 +5,7 @@ import { usePlacementActions } from './arrange/usePlacementActions';
 import { useRoomViewport } from './useRoomViewport';
 import { getRoom } from '../../database/queries/room';
 import type { PropId } from '../../domain/room/propCatalog';
-import { listPropsWithPreview } from '../../domain/room/room';
+import { listPropsAfterAdding } from '../../domain/room/room';
 import { useQuery } from '../../store/useQuery';
 
 export const ROOM_TABS = ['shop', 'arrange', 'wallpaper'] as const;
@@ -28,7 +28,7 @@ export function useRoomEditor() {
 
   const placementActions = usePlacementActions(room, selectProp);
   const dragController = useDragController(room, viewport, placementActions);
-  const visibleProps = useMemo(() => listPropsWithPreview(room, selectedPropId), [room, selectedPropId]);
+  const visibleProps = useMemo(() => listPropsAfterAdding(room, selectedPropId), [room, selectedPropId]);
 
   return {
     room,

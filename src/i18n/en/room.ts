@@ -81,7 +81,7 @@ export const room = {
     hint: 'Drag a prop into the room, or tap it.',
     dropHint: 'Drop it here to put it away.',
     stored: 'in storage',
-    placeHint: 'Puts it in a free spot',
+    placeHint: 'Puts it in the room',
     floorPosition: 'row {{row}}, column {{column}}',
     wallPosition: { left: 'left wall, position {{position}}', right: 'right wall, position {{position}}' },
     moves: {
@@ -94,6 +94,7 @@ export const room = {
     switchWall: 'Other wall',
     putAway: 'Put away',
     blocked: 'That spot is taken.',
+    replaced: 'Put away to make space: {{names}}',
     noSpace: 'There’s no space. Put something away first.',
   },
   wallpaper: {

@@ -13,7 +13,7 @@ export const room: typeof english = {
     name: '이름',
     namePlaceholder: '나비',
     paidLine: '입금됐다냥! 츄르 쏜다냥!',
-    sleepyLine: '5분만 더 잘게냥…',
+    sleepyLine: '5분만 더 잔다냥…',
     lines: {
       purr: '골골골…',
       praise: '오늘도 수고했다냥!',
@@ -45,7 +45,7 @@ export const room: typeof english = {
       dailyOpen: '하루에 처음 앱을 열 때',
       itemDone: '일정마다 하루 한 번',
       paymentConfirmed: '입금마다 하루 한 번',
-      ghost: '유령이 오는 날, 하루 {{cap}}개와 별도',
+      ghost: '유령이 오는 날, 하루 {{cap}}개 한도와 별도',
     },
   },
   shop: {
@@ -80,10 +80,10 @@ export const room: typeof english = {
     purchased: '{{name}} 구매 완료!',
   },
   arrange: {
-    hint: '방으로 끌어다 놓거나, 눌러서 선택해요.',
+    hint: '방으로 끌어다 놓거나 톡 눌러 보세요.',
     dropHint: '여기에 놓으면 보관해요.',
     stored: '보관 중',
-    placeHint: '빈자리에 놓아요',
+    placeHint: '방에 놓아요',
     floorPosition: '{{row}}행 {{column}}열',
     wallPosition: { left: '왼쪽 벽 {{position}}번째 칸', right: '오른쪽 벽 {{position}}번째 칸' },
     moves: {
@@ -96,6 +96,7 @@ export const room: typeof english = {
     switchWall: '옆 벽으로',
     putAway: '보관하기',
     blocked: '이미 다른 물건이 있는 자리예요.',
+    replaced: '{{names}} 대신 놓았어요',
     noSpace: '자리가 없어요. 다른 물건을 먼저 보관해 주세요.',
   },
   wallpaper: {

@@ -9,7 +9,7 @@ import type { Point } from '../../../domain/room/roomGeometry';
 export function useDragGesture(
   { pointer, finishDrag }: DragController,
   onStart: (windowPoint: Point) => void,
-  config: PanGestureConfig,
+  activationConfig: PanGestureConfig,
 ) {
   const hasTouchDragged = useSharedValue(false);
 
@@ -18,27 +18,35 @@ export function useDragGesture(
     pointer.set({ x: event.absoluteX, y: event.absoluteY });
   }
 
-  const dragConfig: PanGestureConfig = {
-    maxPointers: 1,
-    onBegin: (event) => {
-      'worklet';
-      hasTouchDragged.set(false);
-      trackPointer(event);
-    },
-    onActivate: (event) => {
-      'worklet';
-      hasTouchDragged.set(true);
-      scheduleOnRN(onStart, pointer.get());
-      trackPointer(event);
-    },
-    onUpdate: trackPointer,
-    onDeactivate: (event) => {
-      'worklet';
-      scheduleOnRN(finishDrag, event.canceled ? null : pointer.get());
-    },
-  };
+  function beginTouch(event: PanGestureEvent): void {
+    'worklet';
+    hasTouchDragged.set(false);
+    trackPointer(event);
+  }
 
-  // The Worklets Babel plugin rejects a spread in a gesture hook's argument.
-  const gesture = usePanGesture(Object.assign(dragConfig, config));
-  return { gesture, hasTouchDragged };
+  function activateDrag(event: PanGestureEvent): void {
+    'worklet';
+    hasTouchDragged.set(true);
+    scheduleOnRN(onStart, pointer.get());
+    trackPointer(event);
+  }
+
+  function deactivateDrag({ canceled }: { canceled: boolean }): void {
+    'worklet';
+    scheduleOnRN(finishDrag, canceled ? null : pointer.get());
+  }
+
+  /** A function, because the Worklets Babel plugin rejects a spread in an object passed to a gesture hook. */
+  function createConfig(): PanGestureConfig {
+    return {
+      ...activationConfig,
+      maxPointers: 1,
+      onBegin: beginTouch,
+      onActivate: activateDrag,
+      onUpdate: trackPointer,
+      onDeactivate: deactivateDrag,
+    };
+  }
+
+  return { gesture: usePanGesture(createConfig()), hasTouchDragged };
 }

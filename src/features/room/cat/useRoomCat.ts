@@ -3,7 +3,7 @@ import { useCatReaction } from './useCatReaction';
 import { useCatRoute } from './useCatRoute';
 import { findCushion, getCatArea, isCatAsleep, type CatRoute } from '../../../domain/room/cat';
 import type { PlacedProp } from '../../../domain/room/placement';
-import { projectCell } from '../../../domain/room/roomGeometry';
+import { projectCellCenter } from '../../../domain/room/roomGeometry';
 import type { AnimationClip } from '../scene/SpriteAnimation';
 import { useClockValue } from '../useClockValue';
 import { useIsMotionEnabled } from '../useIsMotionEnabled';
@@ -22,7 +22,7 @@ export function useRoomCat(placedProps: PlacedProp[], isPaused: boolean) {
   const cushion = findCushion(placedProps);
   const { route, walkTo, stopWalking } = useCatRoute(placedProps, canWalk, isAsleep ? cushion : undefined);
   const [cell, nextCell = cell] = route;
-  const { x, y } = projectCell(nextCell.x + 0.5, nextCell.y + 0.5);
+  const { x, y } = projectCellCenter(nextCell);
   const isOnCushion = cushion?.x === nextCell.x && cushion.y === nextCell.y;
 
   return {

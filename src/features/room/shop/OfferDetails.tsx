@@ -11,26 +11,35 @@ import { useStoreState } from '../../../store/useStore';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
+import { useAndroidBack } from '../../../ui/screen/useAndroidBack';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { MAX_COMPACT_FONT_SCALE, RADII } from '../../../ui/theme/tokens';
-import { PanelFooter } from '../PanelFooter';
+import { PANEL_FOOTER_HEIGHT, PanelFooter } from '../PanelFooter';
 import { getPropSprite } from '../sprites/sprites';
 import { SpriteThumbnail } from '../SpriteThumbnail';
 
+const PICTURE_WIDTH = 132;
+const PICTURE_PADDING = 10;
+const CARD_MARGIN_TOP = 6;
+const CARD_PADDING = 5;
+
 interface OfferDetailsProps {
   prop: RoomProp;
+  height: number;
   onPurchase: () => void;
   onArrange: () => void;
   onClose: () => void;
 }
 
 /** The confirmation step of a purchase, shown while the room previews `prop`. */
-export function OfferDetails({ prop, onPurchase, onArrange, onClose }: OfferDetailsProps) {
+export function OfferDetails({ prop, height, onPurchase, onArrange, onClose }: OfferDetailsProps) {
   const styles = useStyles();
   const localization = useLocalization();
   const offer = useOffer(prop);
   const { note, actionLabel } = describeOffer(localization, offer, prop.price, useStoreState().koreaDate);
+  const pictureHeight = height - PANEL_FOOTER_HEIGHT - CARD_MARGIN_TOP - 2 * CARD_PADDING;
+  useAndroidBack(onClose);
 
   function handleAction(): void {
     if (offer.kind === 'available') onPurchase();
@@ -42,7 +51,12 @@ export function OfferDetails({ prop, onPurchase, onArrange, onClose }: OfferDeta
     <View style={StyleSheet.absoluteFill}>
       <Card style={styles.card}>
         <View style={styles.picture}>
-          <SpriteThumbnail sprite={getPropSprite(prop.id, 0)} width={92} height={88} maxScale={3} />
+          <SpriteThumbnail
+            sprite={getPropSprite(prop.id, 0)}
+            width={PICTURE_WIDTH - 2 * PICTURE_PADDING}
+            height={pictureHeight - 2 * PICTURE_PADDING}
+            maxScale={4}
+          />
         </View>
         <View style={styles.texts}>
           <Text
@@ -87,9 +101,16 @@ export function OfferDetails({ prop, onPurchase, onArrange, onClose }: OfferDeta
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flex: 1, flexDirection: 'row', gap: 14, marginTop: 6, padding: 5, paddingRight: 12 },
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: 14,
+    marginTop: CARD_MARGIN_TOP,
+    padding: CARD_PADDING,
+    paddingRight: 12,
+  },
   picture: {
-    width: '36%',
+    width: PICTURE_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.field,

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import type { FakeDeviceOptions } from '../../../../dev/fakes/createFakeServices';
 import { failCommits } from '../../../../dev/fakes/sqlite';
@@ -30,6 +31,17 @@ test('charges nothing for a preview', async () => {
 
   expect(screen.getByRole('button', { name: /^50 jelly/ })).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  test('Android Back closes a preview and stays in the room', async () => {
+    await renderShop();
+    await pressButtons('Lucky pouch, 20 jelly');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(screen.getByRole('button', { name: 'Shield kite, 30 jelly' })).toBeOnTheScreen();
+  });
+}
 
 test('buys a prop from a category', async () => {
   const { user } = await renderShop();

@@ -11,12 +11,13 @@ import { showToast } from '../../../ui/toast/showToast';
 
 interface ShopPanelProps {
   selectedPropId: PropId | null;
+  height: number;
   onSelect: (propId: PropId | null) => void;
   onPurchased: () => void;
   onArrange: (propId: PropId) => void;
 }
 
-export function ShopPanel({ selectedPropId, onSelect, onPurchased, onArrange }: ShopPanelProps) {
+export function ShopPanel({ selectedPropId, height, onSelect, onPurchased, onArrange }: ShopPanelProps) {
   const { t, language } = useLocalization();
   const { haptics } = useServices();
   const executeCommand = useExecuteCommand();
@@ -39,6 +40,7 @@ export function ShopPanel({ selectedPropId, onSelect, onPurchased, onArrange }: 
       {selectedPropId && (
         <OfferDetails
           prop={getProp(selectedPropId)}
+          height={height}
           onPurchase={() => handlePurchase(selectedPropId)}
           onArrange={() => onArrange(selectedPropId)}
           onClose={() => onSelect(null)}

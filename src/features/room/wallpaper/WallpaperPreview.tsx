@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { findCatCell } from '../../../domain/room/cat';
 import { getCellArea, type PlacedProp } from '../../../domain/room/placement';
-import { projectCell, ROOM_WIDTH } from '../../../domain/room/roomGeometry';
+import { projectCellCenter, ROOM_WIDTH } from '../../../domain/room/roomGeometry';
 import type { WallpaperPixels } from '../../../domain/room/wallpaper';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { SCREEN_MARGIN } from '../../../ui/theme/tokens';
@@ -33,11 +33,7 @@ export function WallpaperPreview({ pixels, placedProps, width, height }: Wallpap
         scale={scale}
         catArea={getCellArea(catCell)}
         cat={
-          <SpriteImage
-            sprite={getCatFrames('sit')[0]}
-            scale={scale}
-            anchor={projectCell(catCell.x + 0.5, catCell.y + 0.5)}
-          />
+          <SpriteImage sprite={getCatFrames('sit')[0]} scale={scale} anchor={projectCellCenter(catCell)} />
         }
       />
     </View>
