@@ -21,6 +21,7 @@ export type Device = Awaited<ReturnType<typeof createDevice>>;
 
 export async function createDevice(options?: TestStoreOptions) {
   const { store, services } = await createTestStore(options);
+  services.deviceCalendar.state.permission = 'granted';
   return { ...services, store };
 }
 

@@ -13,6 +13,13 @@ function suspendHashing(page: Page, fileCount = 0) {
   }, fileCount);
 }
 
+/** Makes every export fail as on a full disk, until the page reloads. */
+function failHashing(page: Page) {
+  return page.evaluate(() => {
+    crypto.subtle.digest = () => Promise.reject(new Error('Injected digest failure'));
+  });
+}
+
 function replaceText({ name, buffer }: TestFile, pattern: RegExp, replacement: string): TestFile {
   const text = buffer.toString('latin1').replace(pattern, (match) => replacement.padEnd(match.length));
   return { name, buffer: Buffer.from(text, 'latin1') };
@@ -32,6 +39,10 @@ defineScreenshots('backup', async ({ app, page, t, openApp, captureState }) => {
   await captureState('saved-question');
   await app.tapButton(t('backup.export.saved'));
   await captureText('saved', t('backup.export.done'));
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await failHashing(page);
+  await app.tapButton(t('backup.export.action'));
+  await captureText('export-failed', t('backup.failures.export'));
 
   await openApp('/settings/backup', { data: 'crowded', now: '2027-03-01T10:00' });
   for (const [stateName, file] of Object.entries({

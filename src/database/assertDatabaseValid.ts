@@ -5,8 +5,10 @@ import { differenceBy } from 'es-toolkit';
 import type { Database } from './database';
 import { assertForeignKeysValid } from './migrateDatabase';
 import { listLinkUrls } from './queries/attachments';
+import { getSettings } from './queries/settings';
 import { ALL_TABLES } from './tables';
 import { linkUrlSchema } from '../domain/attachment';
+import { importedSettingsSchema } from '../domain/importedSettings';
 
 /** Checks a migrated database that came from outside the app. It reads every row. */
 export function assertDatabaseValid(database: Database): void {
@@ -18,6 +20,7 @@ export function assertDatabaseValid(database: Database): void {
     assertEnumValuesKnown(database, table);
   }
   for (const url of listLinkUrls(database)) linkUrlSchema.parse(url);
+  importedSettingsSchema.parse(getSettings(database));
 }
 
 /** A select is not enough: SQLite reads the quoted name of a missing column as a string. */

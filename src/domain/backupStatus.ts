@@ -4,11 +4,11 @@ import { countDaysBetween, getLocalDate, type IsoDate } from './dates';
 
 const BACKUP_INTERVAL_DAYS = 30;
 
-/** Each field is in milliseconds since the Unix epoch, and `null` when there is no such backup or job. */
+/** Each field is in milliseconds since the Unix epoch, and `null` when there is no such backup or change. */
 export interface BackupTimestamps {
   lastBackupAt: number | null;
-  firstJobCreatedAt: number | null;
-  lastJobUpdatedAt: number | null;
+  firstChangeAt: number | null;
+  lastChangeAt: number | null;
 }
 
 export interface BackupStatus {
@@ -16,9 +16,9 @@ export interface BackupStatus {
   isBackupSuggested: boolean;
 }
 
-/** Suggests a backup 30 days after the last one, or after the first job, when a job has changed since. */
+/** Suggests a backup 30 days after the last one, or after the first change, when data has changed since. */
 export function getBackupStatus(
-  { lastBackupAt, firstJobCreatedAt, lastJobUpdatedAt }: BackupTimestamps,
+  { lastBackupAt, firstChangeAt, lastChangeAt }: BackupTimestamps,
   currentDate: IsoDate,
   zone: Zone | string,
 ): BackupStatus {
@@ -26,9 +26,9 @@ export function getBackupStatus(
     timestamp === null ? null : getLocalDate(DateTime.fromMillis(timestamp, { zone }));
   const lastBackupDate = convertToDate(lastBackupAt);
   const elapsedDays = countDaysBetween(
-    lastBackupDate ?? convertToDate(firstJobCreatedAt) ?? currentDate,
+    lastBackupDate ?? convertToDate(firstChangeAt) ?? currentDate,
     currentDate,
   );
-  const hasChanges = (lastJobUpdatedAt ?? 0) > (lastBackupAt ?? 0);
+  const hasChanges = (lastChangeAt ?? 0) > (lastBackupAt ?? 0);
   return { lastBackupDate, isBackupSuggested: hasChanges && elapsedDays >= BACKUP_INTERVAL_DAYS };
 }

@@ -1,18 +1,22 @@
 import { eq, sql } from 'drizzle-orm';
 
 import { getLocalDate } from '../../domain/dates';
+import { selectRetainedSettings } from '../../domain/importedSettings';
 import type { CommandContext, Database } from '../database';
 import { insertPresetRows } from '../insertPresetRows';
 import { listAttachmentFileNames } from '../queries/attachments';
 import { getRecordCounts } from '../queries/backups';
+import { getSettings } from '../queries/settings';
 import { attachments, lastBackup, undoSnapshot, undoSnapshotFiles } from '../schema';
 import { ALL_TABLES, IMPORTED_TABLES } from '../tables';
 import { copyTableRows } from './copyTableRows';
 import { grantDailyOpenJelly } from './jelly';
+import { updateSettings } from './settings';
 
 interface ImportInput {
   source: Database;
   backupCreatedAt: number;
+  deviceCalendarIds: string[];
   /** The file that holds the database as it is before this command. */
   snapshotFile: { fileName: string; sha256: string };
 }
@@ -25,7 +29,7 @@ export function recordBackup({ database }: CommandContext, createdAt: number): v
 /** Replaces every row with those of `source`, and records the undo snapshot in the same transaction. */
 export function importAllRows(
   context: CommandContext,
-  { source, backupCreatedAt, snapshotFile }: ImportInput,
+  { source, backupCreatedAt, deviceCalendarIds, snapshotFile }: ImportInput,
 ): void {
   const { database, now } = context;
   const snapshot = {
@@ -34,8 +38,14 @@ export function importAllRows(
     jobCount: getRecordCounts(database).jobs,
   };
   const fileNamesJson = JSON.stringify(listAttachmentFileNames(database));
+  const retainedSettings = selectRetainedSettings(
+    getSettings(database),
+    getSettings(source),
+    deviceCalendarIds,
+  );
 
   replaceAllRows(context, source);
+  updateSettings(context, retainedSettings);
   recordBackup(context, backupCreatedAt);
   database.insert(undoSnapshot).values(snapshot).run();
   database.run(sql`insert into ${undoSnapshotFiles} select value from json_each(${fileNamesJson})`);

@@ -1,16 +1,26 @@
 import { count, max, min } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { isNotNil } from 'es-toolkit';
 
 import type { BackupTimestamps } from '../../domain/backupStatus';
 import type { Database } from '../database';
-import { attachments, jobs, lastBackup, receipts, scheduleItems, undoSnapshot } from '../schema';
+import {
+  attachments,
+  jobs,
+  lastBackup,
+  receipts,
+  roomPreferences,
+  scheduleItems,
+  undoSnapshot,
+} from '../schema';
 
 export type UndoSnapshot = typeof undoSnapshot.$inferSelect;
 
 export type RecordCounts = Record<'jobs' | 'scheduleItems' | 'receipts' | 'attachments', number>;
 
-/** SQLite answers `min` and `max` from an index only when each has its own query. */
+/** A change is a write to the room or to a job, which includes its items, receipts and attachments. */
 export function getBackupTimestamps(database: Database): BackupTimestamps {
+  // SQLite answers `min` and `max` from an index only when each has its own query.
   const firstJob = database
     .select({ createdAt: min(jobs.createdAt) })
     .from(jobs)
@@ -19,10 +29,14 @@ export function getBackupTimestamps(database: Database): BackupTimestamps {
     .select({ updatedAt: max(jobs.updatedAt) })
     .from(jobs)
     .get();
+  const room = database.select().from(roomPreferences).get();
+  const changeTimestamps = [firstJob?.createdAt, lastJob?.updatedAt, room?.createdAt, room?.updatedAt]
+    .filter(isNotNil)
+    .sort((first, second) => first - second);
   return {
     lastBackupAt: database.select().from(lastBackup).get()?.createdAt ?? null,
-    firstJobCreatedAt: firstJob?.createdAt ?? null,
-    lastJobUpdatedAt: lastJob?.updatedAt ?? null,
+    firstChangeAt: changeTimestamps.at(0) ?? null,
+    lastChangeAt: changeTimestamps.at(-1) ?? null,
   };
 }
 

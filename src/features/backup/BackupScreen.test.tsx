@@ -92,7 +92,7 @@ describe('export', () => {
 
     await renderBackupScreen(device);
 
-    expect(screen.getByText('Your recent work isn’t in a backup yet.')).toBeOnTheScreen();
+    expect(screen.getByText('Your recent changes aren’t in a backup yet.')).toBeOnTheScreen();
   });
 });
 

@@ -84,6 +84,37 @@ test('updates the mirrored settings', async () => {
   expect(target.store.state.settings.firstWeekday).toBe('monday');
 });
 
+describe('calendar choices', () => {
+  const DEVICE_CHOICES = { visibleCalendarIds: ['home'], writeCalendarId: 'home' };
+
+  test.each([
+    [
+      'imports those that name calendars of this device',
+      'work',
+      { visibleCalendarIds: ['work'], writeCalendarId: 'work' },
+    ],
+    ['ignores those that name calendars of another device', 'other-phone', DEVICE_CHOICES],
+  ])('%s', async (_name, calendarId, expectedChoices) => {
+    const source = await createDevice({
+      settings: { visibleCalendarIds: [calendarId], writeCalendarId: calendarId },
+    });
+    const target = await createDevice({ settings: DEVICE_CHOICES });
+
+    await importArchive(target, await exportArchive(source));
+
+    expect(target.store.state.settings).toMatchObject(expectedChoices);
+  });
+
+  test('leaves every calendar visible on a new phone that has no calendar permission yet', async () => {
+    const target = await createDevice();
+    target.deviceCalendar.state.permission = 'undetermined';
+
+    await importArchive(target, await exportArchive(await createSourceDevice()));
+
+    expect(target.store.state.settings.visibleCalendarIds).toBeNull();
+  });
+});
+
 test('stores no second copy of a file that the device already has', async () => {
   const device = await createSourceDevice();
 

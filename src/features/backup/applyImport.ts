@@ -6,6 +6,7 @@ import { DATABASE_PATH, getEntryFileName, type BackupEntry } from '../../domain/
 import { createStoredFileName } from '../../domain/fileName';
 import { attemptCleanup } from '../attachments/attemptCleanup';
 import { removeOrphanFiles } from '../attachments/orphanFiles';
+import { readDeviceCalendar } from '../deviceCalendar/readDeviceCalendar';
 
 interface FileMove {
   path: string;
@@ -19,6 +20,7 @@ interface FileMove {
 export async function applyImport(context: BackupContext, stagedImport: StagedImport): Promise<void> {
   const { store, fileStorage, sqlite, generateId } = context;
   try {
+    const deviceCalendarIds = await listDeviceCalendarIds(context);
     const fileMoves = await planFileMoves(context, stagedImport.attachmentEntries);
     const snapshotFileName = createStoredFileName(generateId(), DATABASE_PATH);
     const stagedSnapshotUri = getStagedUri(fileStorage, snapshotFileName);
@@ -39,12 +41,25 @@ export async function applyImport(context: BackupContext, stagedImport: StagedIm
         );
         renameAttachmentFile(source, getEntryFileName(path), destinationFileName);
       }
-      store.runCommand(importAllRows, { source, snapshotFile, backupCreatedAt: stagedImport.createdAt });
+      store.runCommand(importAllRows, {
+        source,
+        snapshotFile,
+        deviceCalendarIds,
+        backupCreatedAt: stagedImport.createdAt,
+      });
     });
   } finally {
     deleteStagedFiles(fileStorage);
     attemptCleanup(() => removeOrphanFiles(store, fileStorage));
   }
+}
+
+/** Resolves to no id when the calendars cannot be read, which must not stop an import. */
+function listDeviceCalendarIds({ deviceCalendar }: BackupContext): Promise<string[]> {
+  return readDeviceCalendar(deviceCalendar, null, null).then(
+    ({ calendars }) => calendars.map(({ id }) => id),
+    () => [],
+  );
 }
 
 /** Skips a file that is already stored, and renames one whose name belongs to different content. */

@@ -107,6 +107,11 @@ test.each<[string, string, () => Promise<Uint8Array>]>([
   ['a broken foreign key', 'damaged', () => packEditedDatabase('delete from job')],
   ['a broken check constraint', 'damaged', () => packEditedDatabase('update receipt set amount = 0')],
   ['an unknown colour', 'damaged', () => packEditedDatabase("update tag set color = 'gold'")],
+  [
+    'an unknown language',
+    'damaged',
+    () => packEditedDatabase(`replace into setting values ('language', '"fr"')`),
+  ],
   ['a missing column', 'damaged', () => packEditedDatabase('alter table attachment drop column file_name')],
   ['a missing table', 'damaged', () => packEditedDatabase('drop table setting')],
 ])('%s is refused as %s, with the current data untouched', async (_name, reason, createArchive) => {

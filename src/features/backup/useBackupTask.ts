@@ -32,7 +32,7 @@ export type RunTask = <Result>(
 
 /** Tracks the one long operation that the screen runs at a time, and keeps the screen open until it ends. */
 export function useBackupTask() {
-  const { fileStorage, sqlite, clock, generateId, haptics } = useServices();
+  const services = useServices();
   const store = useStore();
   const { t } = useLocalization();
   const [task, setTask] = useState<RunningTask | FailedTask | null>(null);
@@ -45,11 +45,11 @@ export function useBackupTask() {
     const setProgress = (percent: number | null) => setTask({ status: 'running', name, percent });
     setProgress(null);
     try {
-      const result = await performTask({ store, fileStorage, sqlite, clock, generateId }, setProgress);
+      const result = await performTask({ ...services, store }, setProgress);
       setTask(null);
       return result;
     } catch (error) {
-      haptics.playError();
+      services.haptics.playError();
       setTask({ status: 'failed', name, reason: error instanceof BackupError ? error.reason : 'storage' });
       return null;
     }

@@ -6,7 +6,7 @@ export const backup = {
     today: 'Today',
     daysAgo_one: '{{count}} day ago',
     daysAgo_other: '{{count}} days ago',
-    suggestion: 'Your recent work isn’t in a backup yet.',
+    suggestion: 'Your recent changes aren’t in a backup yet.',
   },
   facts: {
     onlyCopy: 'Your records are only on this phone',

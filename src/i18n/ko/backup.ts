@@ -8,7 +8,7 @@ export const backup: typeof english = {
     today: '오늘',
     daysAgo_one: '{{count}}일 전',
     daysAgo_other: '{{count}}일 전',
-    suggestion: '최근 작업이 아직 백업되지 않았어요.',
+    suggestion: '아직 백업하지 않은 기록이 있어요.',
   },
   facts: {
     onlyCopy: '기록은 이 휴대폰에만 저장돼요',
@@ -80,7 +80,7 @@ export const backup: typeof english = {
   },
   reasons: {
     foreign: '입금냥 백업 파일이 아닌 것 같아요. 내보낸 .tar 파일을 골라 주세요.',
-    newer: '더 새로운 버전에서 만든 백업이에요. 입금냥을 업데이트해 주세요.',
+    newer: '최신 버전에서 만든 백업이에요. 입금냥을 업데이트해 주세요.',
     damaged: '파일이 손상됐거나 일부만 저장됐어요.',
     unsafePath: '안전하지 않은 파일 경로가 들어 있어요.',
     tooLarge:
