@@ -147,6 +147,16 @@ describe('adding', () => {
     expect(getSavedAttachments()).toMatchObject(expectedAttachments);
   });
 
+  test('shows the error of an invalid link without a press on Add link', async () => {
+    const { user } = await renderEditor();
+    await pressButtons('Add link');
+
+    await user.paste(screen.getByLabelText('Link address'), 'drive.example.com');
+    await act(() => jest.advanceTimersByTimeAsync(800));
+
+    expect(screen.getByText('Enter a full http:// or https:// address.')).toBeOnTheScreen();
+  });
+
   test('refuses a link that does not start with http(s)', async () => {
     const { user } = await renderEditor();
     await pressButtons('Add link');

@@ -11,6 +11,9 @@ import { FormTextField } from '../../ui/form/FormTextField';
 
 const linkFormSchema = z.object({ url: linkUrlSchema });
 
+/** Saving the job leaves out an invalid link, so its error appears after this pause in typing. */
+const ERROR_DELAY_MS = 800;
+
 interface LinkFormProps {
   /** Called on each edit, so that saving the job keeps a pasted link. `url` is `null` while the text is invalid. */
   onChange: (url: string | null) => void;
@@ -20,6 +23,8 @@ interface LinkFormProps {
 export function LinkForm({ onChange, onClose }: LinkFormProps) {
   const { t } = useLocalization();
   const { control, handleSubmit, subscribe } = useForm({
+    mode: 'onChange',
+    delayError: ERROR_DELAY_MS,
     defaultValues: { url: '' },
     resolver: zodResolver(linkFormSchema, { error: () => t('attachments.errors.invalidLink') }),
   });
