@@ -5,10 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from './Screen';
 import { StackHeader, type StackHeaderProps } from './StackHeader';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { SCREEN_MARGIN } from '../theme/tokens';
-
-/** The space kept below the focused field, enough for its error. */
-const FOCUSED_FIELD_MARGIN = 40;
+import { FOCUSED_FIELD_MARGIN, SCREEN_MARGIN } from '../theme/tokens';
 
 interface StackScreenProps extends StackHeaderProps {
   /** The main action. It stays above the keyboard and the home indicator. */

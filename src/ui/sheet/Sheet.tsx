@@ -1,11 +1,11 @@
 import { BottomSheet, RNHostView } from '@expo/ui';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useColors } from '../theme/useColors';
-import { drawVisibleToast } from '../toast/showToast';
+import { createToastRestorer } from '../toast/showToast';
 import { ToastHost } from '../toast/ToastHost';
 
 interface SheetProps {
@@ -20,6 +20,7 @@ interface SheetProps {
  */
 export function Sheet({ children, onClose }: SheetProps) {
   const colors = useColors();
+  const windowWidth = useWindowDimensions().width;
   const isScreenFocused = useIsFocused();
   const isPresented = Boolean(children);
   const { panel, presentationCount } = useLatestPanel(children);
@@ -30,14 +31,19 @@ export function Sheet({ children, onClose }: SheetProps) {
 
   return (
     <BottomSheet
+      // Android's sheet stays hidden when it is presented again during its closing animation.
+      key={Platform.OS === 'android' ? presentationCount : undefined}
       isPresented={isPresented}
       contentPadding={0}
       containerColor={colors.background}
       onDismiss={onClose}
     >
       <RNHostView matchContents={{ vertical: true }}>
-        <GestureHandlerRootView key={presentationCount} style={styles.root}>
-          {panel}
+        {/* The first layout runs before the native sheet reports its width, so `maxWidth` bounds it. */}
+        <GestureHandlerRootView key={presentationCount} style={{ maxWidth: windowWidth }}>
+          <View style={isPresented ? undefined : styles.closingPanel} collapsable={false}>
+            {panel}
+          </View>
           {isPresented && <SheetToastHost />}
         </GestureHandlerRootView>
       </RNHostView>
@@ -47,7 +53,7 @@ export function Sheet({ children, onClose }: SheetProps) {
 
 /** Hands its toast to the screen's host when the sheet closes, so that a confirmation or Undo is not lost. */
 function SheetToastHost() {
-  useEffect(() => drawVisibleToast, []);
+  useEffect(() => createToastRestorer(), []);
   return <ToastHost topOffset={8} />;
 }
 
@@ -66,5 +72,6 @@ function useLatestPanel(children: ReactNode) {
 }
 
 const styles = StyleSheet.create({
-  root: { width: '100%' },
+  // A second tap during the closing animation would repeat the panel's action.
+  closingPanel: { pointerEvents: 'none' },
 });

@@ -1,17 +1,18 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../../i18n/useLocalization';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { SheetScrollView } from './SheetScrollView';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../theme/tokens';
+import { useKeyboardHeight } from '../useKeyboardHeight';
 
 /** The share of the window that a sheet can cover, so that the backdrop stays within reach. */
-const MAX_HEIGHT_RATIO = 0.85;
-const DRAG_HANDLE_HEIGHT = 32;
+const MAX_HEIGHT_RATIO = 0.875;
+const DRAG_HANDLE_HEIGHT = 48;
 
 interface SheetPanelProps {
   title: string;
@@ -35,13 +36,13 @@ export function SheetPanel({
 }: PropsWithChildren<SheetPanelProps>) {
   const { t } = useLocalization();
   const windowHeight = useWindowDimensions().height;
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const keyboardHeight = useKeyboardHeight();
   const insets = useSafeAreaInsets();
-  const maxHeight =
-    windowHeight * MAX_HEIGHT_RATIO - DRAG_HANDLE_HEIGHT - Math.max(insets.bottom, keyboardHeight);
+  const heightAboveKeyboard = windowHeight - insets.top - keyboardHeight;
+  const maxSheetHeight = Math.min(windowHeight * MAX_HEIGHT_RATIO - insets.bottom, heightAboveKeyboard);
 
   return (
-    <View style={[styles.panel, { maxHeight }]}>
+    <View style={[styles.panel, { maxHeight: maxSheetHeight - DRAG_HANDLE_HEIGHT }]}>
       <View style={[styles.header, onBack && styles.headerWithBackButton]}>
         {onBack && <IconButton label={t('common.back')} icon={ChevronLeft} onPress={onBack} />}
         <View style={styles.titles}>
@@ -56,15 +57,7 @@ export function SheetPanel({
         </View>
         {accessory}
       </View>
-      <ScrollView
-        nestedScrollEnabled
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <SheetScrollView isKeyboardVisible={keyboardHeight > 0}>{children}</SheetScrollView>
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
@@ -81,7 +74,5 @@ const styles = StyleSheet.create({
   },
   headerWithBackButton: { paddingLeft: 4 },
   titles: { flexShrink: 1, marginRight: 8 },
-  scrollView: { flexGrow: 0 },
-  content: { gap: 12, paddingVertical: 8, paddingHorizontal: SCREEN_MARGIN },
   footer: { gap: 8, paddingTop: 8, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -3,6 +3,8 @@ import type { TextStyle } from 'react-native';
 export const SCREEN_MARGIN = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const BUTTON_HEIGHT = 54;
+/** The space kept visible below the focused field, enough for its error. */
+export const FOCUSED_FIELD_MARGIN = 40;
 
 export const RADII = { badge: 8, field: 14, button: 16, card: 20, sheet: 28, pill: 999 } as const;
 

@@ -83,7 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.sheet,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raisedSurface,
     boxShadow: SHADOWS.floating,
   },
   passiveToast: { pointerEvents: 'none' },

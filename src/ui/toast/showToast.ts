@@ -16,24 +16,26 @@ let visibleToast: ToastOptions | null = null;
 
 export function showToast(options: ToastOptions): void {
   visibleToast = options;
-  drawVisibleToast();
+  drawToast(options);
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 
-/** Draws the toast that has not been hidden yet, if there is one, in the topmost `ToastHost`. */
-export function drawVisibleToast(): void {
-  if (!visibleToast) return;
-  Toast.show({
-    type: 'app',
-    props: visibleToast,
-    visibilityTime:
-      visibleToast.action || visibleToast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    onHide: createHideHandler(visibleToast),
-  });
+/** Returns a function that draws the visible toast again, unless it was already visible at this call. */
+export function createToastRestorer(): () => void {
+  const earlierToast = visibleToast;
+  return function restoreToast() {
+    if (visibleToast && visibleToast !== earlierToast) drawToast(visibleToast);
+  };
 }
 
-function createHideHandler(toast: ToastOptions): () => void {
-  return () => {
-    if (visibleToast === toast) visibleToast = null;
-  };
+/** Draws `toast` in the topmost `ToastHost`. */
+function drawToast(toast: ToastOptions): void {
+  Toast.show({
+    type: 'app',
+    props: toast,
+    visibilityTime: toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    onHide() {
+      if (visibleToast === toast) visibleToast = null;
+    },
+  });
 }
