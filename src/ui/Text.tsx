@@ -5,7 +5,7 @@ import type { Colors, ToneName } from './theme/colors';
 import { FONT_FAMILY, FONT_WEIGHTS, MAX_FONT_SCALE, TYPOGRAPHY } from './theme/tokens';
 import { useColors } from './theme/useColors';
 
-export type TextColor = 'primary' | 'secondary' | 'disabled' | 'inverse' | 'saturday' | ToneName;
+export type TextColor = 'primary' | 'secondary' | 'inverse' | 'saturday' | ToneName;
 
 export const DAY_TEXT_COLORS: Record<DayKind, TextColor> = {
   holiday: 'overdue',
@@ -13,13 +13,15 @@ export const DAY_TEXT_COLORS: Record<DayKind, TextColor> = {
   weekday: 'primary',
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   weight?: keyof typeof FONT_WEIGHTS;
   color?: TextColor;
   align?: 'center' | 'right';
   /** Uses figures of equal width, so that amounts line up. */
   isTabular?: boolean;
+  /** TalkBack reads each change. React Native's `Text` does not implement this prop; its `View` does. */
+  'aria-live'?: 'polite';
 }
 
 export function Text({
@@ -28,6 +30,7 @@ export function Text({
   color = 'primary',
   align,
   isTabular,
+  'aria-live': liveRegion,
   style,
   ...textProps
 }: TextProps) {
@@ -35,6 +38,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      accessibilityLiveRegion={liveRegion}
       lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[
@@ -55,8 +59,6 @@ export function getTextColor(colors: Colors, color: TextColor): string {
       return colors.text;
     case 'secondary':
       return colors.secondaryText;
-    case 'disabled':
-      return colors.disabledText;
     case 'inverse':
       return colors.background;
     case 'saturday':

@@ -9,7 +9,7 @@ import { MAX_COMPACT_FONT_SCALE, MIN_TOUCH_SIZE } from '../theme/tokens';
 
 interface AmountInputProps extends Pick<
   TextInputProps,
-  'ref' | 'label' | 'variant' | 'autoFocus' | 'onBlur'
+  'ref' | 'label' | 'variant' | 'autoFocus' | 'selectTextOnFocus' | 'onBlur'
 > {
   /** The text as typed. `validateAmount` or `amountTextSchema` converts it to won. */
   value: string;

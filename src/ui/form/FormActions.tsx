@@ -4,12 +4,14 @@ import { useLocalization } from '../../i18n/useLocalization';
 import { Button } from '../Button';
 
 interface FormActionsProps {
+  /** Replaces the label Save. */
+  saveLabel?: string;
   onSave: () => void;
   /** Adds a Delete button before Save. */
   onDelete?: () => void;
 }
 
-export function FormActions({ onSave, onDelete }: FormActionsProps) {
+export function FormActions({ saveLabel, onSave, onDelete }: FormActionsProps) {
   const { t } = useLocalization();
   return (
     <View style={styles.row}>
@@ -21,7 +23,7 @@ export function FormActions({ onSave, onDelete }: FormActionsProps) {
           onPress={onDelete}
         />
       )}
-      <Button label={t('common.save')} style={styles.saveButton} onPress={onSave} />
+      <Button label={saveLabel ?? t('common.save')} style={styles.saveButton} onPress={onSave} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
 
+import { useLocalization } from '../../i18n/useLocalization';
 import { FONT_FAMILY, MAX_FONT_SCALE, MIN_TOUCH_SIZE, TYPOGRAPHY } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
@@ -13,6 +14,7 @@ export interface TextInputProps extends Omit<ComponentProps<typeof NativeTextInp
 /** An input with the app's type and no frame. */
 export function TextInput({ label, variant = 'body', style, ...inputProps }: TextInputProps) {
   const colors = useColors();
+  const { t } = useLocalization();
   // iOS misaligns a single-line input that has a `lineHeight`.
   const { fontSize, fontWeight, letterSpacing } = TYPOGRAPHY[variant];
   return (
@@ -21,6 +23,8 @@ export function TextInput({ label, variant = 'body', style, ...inputProps }: Tex
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.text}
+      // An iOS number pad has no return key, so React Native adds this button above it.
+      inputAccessoryViewButtonLabel={t('common.done')}
       {...inputProps}
       style={[styles.input, { fontSize, fontWeight, letterSpacing, color: colors.text }, style]}
     />
@@ -28,5 +32,11 @@ export function TextInput({ label, variant = 'body', style, ...inputProps }: Tex
 }
 
 const styles = StyleSheet.create({
-  input: { minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0, fontFamily: FONT_FAMILY },
+  input: {
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontFamily: FONT_FAMILY,
+    includeFontPadding: false,
+  },
 });

@@ -15,6 +15,7 @@ interface TimeFieldProps {
   time: ClockTime | null;
   /** Set when the picker opens while `time` is `null`. */
   defaultTime?: ClockTime;
+  isInitiallyOpen?: boolean;
   onChange: (time: ClockTime) => void;
   /** Makes the time optional, with a button that clears it. */
   onClear?: () => void;
@@ -26,12 +27,13 @@ export function TimeField({
   accessibilityLabel = label,
   time,
   defaultTime = '10:00',
+  isInitiallyOpen = false,
   onChange,
   onClear,
 }: TimeFieldProps) {
   const { TimePicker } = useServices();
   const { t, language, formatTime } = useLocalization();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const isPickerVisible = isOpen && time !== null;
 
   function togglePicker() {
