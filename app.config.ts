@@ -84,7 +84,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { root: './src/app', sitemap: false }],
-    ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+    // A phone in a right-to-left language gets the English text, so the layout must not be mirrored.
+    ['expo-localization', { supportedLocales: ['en', 'ko'], supportsRTL: false }],
     [
       'expo-splash-screen',
       {

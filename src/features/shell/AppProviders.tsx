@@ -1,11 +1,11 @@
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { AppearanceProvider } from './AppearanceProvider';
 import { StoreProvider } from './StoreProvider';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
-import { ServicesContext, type Services } from '../../services/services';
+import { ServicesContext, useServices, type Services } from '../../services/services';
 import { useStoreState } from '../../store/useStore';
 
 export function AppProviders({ services, children }: PropsWithChildren<{ services: Services }>) {
@@ -26,5 +26,12 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
 }
 
 function StoredAppearanceProvider({ children }: PropsWithChildren) {
-  return <AppearanceProvider settings={useStoreState().settings}>{children}</AppearanceProvider>;
+  const { system } = useServices();
+  const { settings } = useStoreState();
+
+  useEffect(() => {
+    system.setColorScheme(settings.colorScheme);
+  }, [system, settings.colorScheme]);
+
+  return <AppearanceProvider settings={settings}>{children}</AppearanceProvider>;
 }

@@ -21,3 +21,19 @@ test('leads from an unknown link to the calendar', async () => {
 
   expect(getUrl()).toBe('/');
 });
+
+function listHostProps(hostType: string) {
+  return screen.container.queryAll(({ type }) => type === hostType).map(({ props }) => props);
+}
+
+test('draws the dark background behind screen transitions in the dark scheme', async () => {
+  await renderApp({ url: '/settings/privacy', settings: { colorScheme: 'dark' } });
+
+  expect(listHostProps('RNSScreenStack')).toMatchObject([{ nativeContainerBackgroundColor: '#161412' }]);
+});
+
+test('starts the back swipe only from the edge of a pushed screen', async () => {
+  await renderApp({ url: '/settings/privacy' });
+
+  expect(listHostProps('RNSScreen').at(-1)).toMatchObject({ fullScreenSwipeEnabled: 'false' });
+});

@@ -1,10 +1,10 @@
-import { Stack } from 'expo-router';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { DefaultTheme, Stack, ThemeProvider, usePathname } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDateRollover } from './useDateRollover';
 import { useColors } from '../../ui/theme/useColors';
 import { ToastHost } from '../../ui/toast/ToastHost';
+import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
 import { useOrphanFileCleanup } from '../attachments/useOrphanFileCleanup';
 import { useReminderSync } from '../reminders/useReminderSync';
 import { useDailyOpenJelly } from '../room/useDailyOpenJelly';
@@ -12,23 +12,36 @@ import { useWidgetSync } from '../widgets/useWidgetSync';
 
 /** Clears the tab bar and the add button above it, or a screen's footer. */
 const TOAST_BOTTOM_MARGIN = 144;
+/** Clears the room's header and jelly progress. */
+const TOAST_TOP_MARGIN = 76;
+/** The lower half of these screens is all controls. */
+const TOP_TOAST_PATHS = ['/room', '/room/wallpaper'];
+
+/** From iOS 26, a back swipe can start anywhere by default, which competes with dragging and painting. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function RootLayout() {
-  const backgroundColor = useColors().background;
+  // The navigators draw their theme's background behind every screen, and it shows during a transition.
+  const { background } = useColors();
   return (
-    <>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+      <Stack screenOptions={SCREEN_OPTIONS} />
       <ScreenToastHost />
       <BackgroundTasks />
-    </>
+    </ThemeProvider>
   );
 }
 
 function ScreenToastHost() {
-  const bottomInset = useSafeAreaInsets().bottom;
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const pathname = usePathname();
   return (
-    <ToastHost position="bottom" bottomOffset={Math.max(bottomInset, keyboardHeight) + TOAST_BOTTOM_MARGIN} />
+    <ToastHost
+      position={TOP_TOAST_PATHS.includes(pathname) ? 'top' : 'bottom'}
+      topOffset={insets.top + TOAST_TOP_MARGIN}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + TOAST_BOTTOM_MARGIN}
+    />
   );
 }
 
