@@ -10,10 +10,12 @@ export interface FakeSystem extends System {
   /** Each URL passed to `openUrl`, and `SYSTEM_SETTINGS_URL` for each `openSettings` call. */
   openedUrls: string[];
   emitForeground(): void;
+  emitBackground(): void;
 }
 
 export function createFakeSystem(language: Language, colorScheme: ColorScheme): FakeSystem {
   const foregroundListeners = new Set<() => void>();
+  const backgroundListeners = new Set<() => void>();
   const openedUrls: string[] = [];
 
   async function openUrl(url: string) {
@@ -23,6 +25,7 @@ export function createFakeSystem(language: Language, colorScheme: ColorScheme): 
   return {
     openedUrls,
     emitForeground: () => foregroundListeners.forEach((listener) => listener()),
+    emitBackground: () => backgroundListeners.forEach((listener) => listener()),
     getLanguage: () => language,
     getColorScheme: () => colorScheme,
     subscribeToColorScheme: () => noop,
@@ -30,6 +33,10 @@ export function createFakeSystem(language: Language, colorScheme: ColorScheme): 
     subscribeToForeground(listener) {
       foregroundListeners.add(listener);
       return () => foregroundListeners.delete(listener);
+    },
+    subscribeToBackground(listener) {
+      backgroundListeners.add(listener);
+      return () => backgroundListeners.delete(listener);
     },
     hideSplashScreen: noop,
     openSettings: () => openUrl(SYSTEM_SETTINGS_URL),

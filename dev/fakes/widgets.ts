@@ -6,12 +6,10 @@ export interface FakeWidgets extends Widgets {
   images: Map<string, Uint8Array>;
   /** Returns the latest snapshot, and throws before the first write. */
   getSnapshot(): WidgetSnapshot;
-  emitBackground(): void;
 }
 
 export function createFakeWidgets(): FakeWidgets {
   const images = new Map<string, Uint8Array>();
-  const backgroundListeners = new Set<() => void>();
   let latestSnapshot: WidgetSnapshot | null = null;
 
   return {
@@ -29,11 +27,6 @@ export function createFakeWidgets(): FakeWidgets {
     },
     deleteImage(imageName) {
       images.delete(imageName);
-    },
-    emitBackground: () => backgroundListeners.forEach((listener) => listener()),
-    subscribeToBackground(listener) {
-      backgroundListeners.add(listener);
-      return () => backgroundListeners.delete(listener);
     },
   };
 }

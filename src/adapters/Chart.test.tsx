@@ -16,6 +16,9 @@ const loadCountAtImport = mockOnLoad.mock.calls.length;
 // React Native defines `self` at start, and the Jest presets do not. Without it, echarts assumes a browser.
 Object.assign(globalThis, { self: globalThis });
 
+// A disposed chart leaves one animation frame pending, which must run before Jest tears the environment down.
+afterAll(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+
 /** One bar that fills the chart's width, on an axis from 0 to 100. */
 function createOption(...segmentValues: number[]) {
   return {

@@ -36,8 +36,9 @@ async function setChannelName(name: string): Promise<void> {
 /** Scheduling an existing identifier replaces it, so an interruption never cancels a reminder that is still due. */
 async function replacePending(notifications: LocalNotification[]): Promise<void> {
   for (const { identifier } of await ExpoNotifications.getAllScheduledNotificationsAsync()) {
-    if (!notifications.some(({ id }) => id === identifier))
+    if (!notifications.some(({ id }) => id === identifier)) {
       await ExpoNotifications.cancelScheduledNotificationAsync(identifier);
+    }
   }
   for (const { id, title, body, timestamp, path } of notifications) {
     await ExpoNotifications.scheduleNotificationAsync({
@@ -54,8 +55,9 @@ async function replacePending(notifications: LocalNotification[]): Promise<void>
 
 async function dismissDelivered(retainedIds: string[]): Promise<void> {
   for (const { request } of await ExpoNotifications.getPresentedNotificationsAsync()) {
-    if (!retainedIds.includes(request.identifier))
+    if (!retainedIds.includes(request.identifier)) {
       await ExpoNotifications.dismissNotificationAsync(request.identifier);
+    }
   }
 }
 

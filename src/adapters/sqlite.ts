@@ -10,6 +10,7 @@ export const sqlite: Sqlite = {
   deserializeDatabase: async (bytes) => createConnection(await deserializeDatabaseAsync(bytes)),
 };
 
+/** iOS binds every number in `parameters` as REAL. An INTEGER column converts it back; SQL arithmetic does not. */
 function createConnection(nativeDatabase: SQLiteDatabase): SqliteConnection {
   return {
     executeStatement(sql, parameters) {

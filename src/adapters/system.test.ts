@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { system } from './system';
 
@@ -21,6 +21,16 @@ test('reports only the change to the active state as the foreground', () => {
   const [, emitChange] = AppState.addEventListener.mock.lastCall;
 
   ['inactive', 'background', 'active'].forEach(emitChange);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('reports leaving the app once', () => {
+  const listener = jest.fn();
+  system.subscribeToBackground(listener);
+  const [, emitChange] = AppState.addEventListener.mock.lastCall;
+
+  Platform.select({ ios: ['inactive', 'background'], android: ['background'] }).forEach(emitChange);
 
   expect(listener).toHaveBeenCalledTimes(1);
 });

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 import { Directory, File } from 'expo-file-system';
 import { widgetsDirectory } from 'expo-widgets';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { Widgets } from '../services/widgets';
 import { registerWidgets } from '../widgetLayouts/registerWidgets';
@@ -29,13 +29,5 @@ export function createWidgets(): Widgets {
       await file.move(new File(widgetsDirectory, imageName));
     },
     deleteImage: (imageName) => new File(widgetsDirectory, imageName).delete(),
-    subscribeToBackground(listener) {
-      // iOS can suspend the app straight after `background`. `inactive` comes first, and Android has none.
-      const exitState = platform === 'ios' ? 'inactive' : 'background';
-      const subscription = AppState.addEventListener('change', (state) => {
-        if (state === exitState) listener();
-      });
-      return () => subscription.remove();
-    },
   };
 }

@@ -9,6 +9,8 @@ export interface System {
   /** Applies `colorScheme` to native dialogs, pickers and the keyboard. */
   setColorScheme(colorScheme: ColorScheme | 'system'): void;
   subscribeToForeground(listener: () => void): () => void;
+  /** Calls `listener` as the user leaves the app, before its timers stop. */
+  subscribeToBackground(listener: () => void): () => void;
   hideSplashScreen(): void;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;

@@ -7,6 +7,4 @@ export interface Widgets {
   listImageNames(): string[];
   writeImage(imageName: string, pngBytes: Uint8Array): Promise<void>;
   deleteImage(imageName: string): void;
-  /** Calls `listener` as the user leaves the app and can see a widget. Returns the unsubscribe function. */
-  subscribeToBackground(listener: () => void): () => void;
 }

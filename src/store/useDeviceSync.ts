@@ -51,5 +51,5 @@ export function useDeviceSync({ runSync, delayMs, failureMessage }: DeviceSyncOp
   }, [services, localization, revision, currentDate, delayMs]);
 
   // Timers stop in the background, so this sync has no delay.
-  useEffect(() => services.widgets.subscribeToBackground(() => enqueueSync()), [services]);
+  useEffect(() => services.system.subscribeToBackground(() => enqueueSync()), [services]);
 }

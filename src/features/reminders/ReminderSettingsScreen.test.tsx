@@ -74,7 +74,7 @@ test('schedules a reminder without a timer when the app leaves the foreground', 
   const { services, state } = await enableDeadlineReminder();
   jest.clearAllTimers();
 
-  await act(async () => services.widgets.emitBackground());
+  await act(async () => services.system.emitBackground());
 
   expect(state.pending).toHaveLength(1);
 });
