@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { difference, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Attachment } from './attachment';
@@ -104,7 +104,7 @@ function getNextStatus(job: Job, workItems: WorkItem[]): WorkStatus {
   if (job.status === 'cancelled' || workItems.length === 0) return job.status;
   const previousIds = listUnfinishedIds(job.workItems);
   const nextIds = listUnfinishedIds(workItems);
-  if (nextIds.some((id) => !previousIds.includes(id))) return 'open';
+  if (difference(nextIds, previousIds).length > 0) return 'open';
   if (nextIds.length === 0 && previousIds.length > 0) return 'done';
   return job.status;
 }

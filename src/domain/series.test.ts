@@ -113,6 +113,34 @@ describe('moving an occurrence', () => {
   });
 });
 
+describe('changing the fee of the occurrence on March 30', () => {
+  function changeFee(job: Job, occurrenceAmount: number, scope: SeriesScope, date = '2027-03-30'): Job {
+    const item = job.workItems[2];
+    const nextItem = { ...moveWorkItem(item, date), occurrenceAmount };
+    return changeWorkItems(job, { item, nextItem, scope }, generateId);
+  }
+
+  test.each([
+    [120_000, 'single', [320_000, 200_000]],
+    [120_000, 'following', [320_000, 240_000]],
+    [70_000, 'following', [270_000, 140_000]],
+  ])('to %i in the scope %s gives the payments %j', (amount, scope, expectedAmounts) => {
+    expect(listAmounts(changeFee(buildClasses(), amount, scope))).toEqual(expectedAmounts);
+  });
+
+  test('leaves a month that is already received', () => {
+    const job = receiveForMarch(buildClasses(), 300_000);
+
+    expect(listAmounts(changeFee(job, 120_000, 'following'))).toEqual([300_000, 240_000]);
+  });
+
+  test('puts the new fee in the month that the occurrence moves to', () => {
+    expect(listAmounts(changeFee(buildClasses(), 120_000, 'single', '2027-04-01'))).toEqual([
+      200_000, 320_000,
+    ]);
+  });
+});
+
 describe('removing an occurrence', () => {
   function removeOccurrence(job: Job, index: number, scope: SeriesScope): Job {
     const items = listItemsInScope(job, job.workItems[index], scope);

@@ -5,7 +5,13 @@ import { setWorkItems, type Job } from './job';
 import type { Payment } from './payment';
 import { removePayments } from './paymentAmounts';
 import { addMonthsToDate } from './recurrence';
-import { addSettlements, getWorkMonth, transferOccurrenceFees, type SeriesFee } from './settlements';
+import {
+  addSettlements,
+  getWorkMonth,
+  setOccurrenceFee,
+  transferOccurrenceFees,
+  type SeriesFee,
+} from './settlements';
 import { moveWorkItem, sortWorkItems, type WorkItem } from './workItem';
 
 export const SERIES_SCOPES = ['single', 'following'] as const;
@@ -56,7 +62,10 @@ function listOccurrences(job: Job, item: WorkItem): WorkItem[] {
   return sortWorkItems(job.workItems.filter(({ seriesId }) => seriesId === item.seriesId));
 }
 
-/** Gives the items in `scope` the type, times, length and location of `nextItem`, and moves them as far as it moved. */
+/**
+ * Gives the items in `scope` the type, times, length and location of `nextItem`, and moves them as far as it moved.
+ * They also take its `occurrenceAmount` when that differs from the one of `item`.
+ */
 export function changeWorkItems(
   job: Job,
   { item, nextItem, scope }: { item: WorkItem; nextItem: WorkItem; scope: SeriesScope },
@@ -72,7 +81,11 @@ export function changeWorkItems(
   }));
   const changedItems = new Map(moves.map((move) => [move.item.id, move.item]));
   const workItems = job.workItems.map((existing) => changedItems.get(existing.id) ?? existing);
-  return transferOccurrenceFees(setWorkItems(job, workItems), moves, generateId);
+  const movedJob = transferOccurrenceFees(setWorkItems(job, workItems), moves, generateId);
+
+  const { occurrenceAmount } = nextItem;
+  if (occurrenceAmount === null || occurrenceAmount === item.occurrenceAmount) return movedJob;
+  return moves.reduce((nextJob, move) => setOccurrenceFee(nextJob, move.item, occurrenceAmount), movedJob);
 }
 
 export function removeWorkItems(job: Job, items: WorkItem[]): Job {

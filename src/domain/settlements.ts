@@ -1,7 +1,7 @@
 import { groupBy, sumBy } from 'es-toolkit';
 
 import { countMonthsBetween, getYearMonth, type YearMonth } from './dates';
-import { getJobFee, type Job } from './job';
+import { getJobFee, upsertWorkItem, type Job } from './job';
 import { addMonthsToPayday, type Payday } from './payday';
 import type { Payment } from './payment';
 import {
@@ -68,6 +68,17 @@ export function transferOccurrenceFees(job: Job, moves: OccurrenceMove[], genera
   return sortPayments(removeEmptySettlements(nextJob));
 }
 
+/** Gives `item` the fee `occurrenceAmount`, and its month's payment the difference. A settled month does not change. */
+export function setOccurrenceFee(job: Job, item: WorkItem, occurrenceAmount: number): Job {
+  const payment = findUnsettledPayment(job, item.seriesId, getWorkMonth(item));
+  if (!payment) return job;
+  const difference = occurrenceAmount - (item.occurrenceAmount ?? 0);
+  const nextJob = upsertWorkItem(job, { ...item, occurrenceAmount });
+  return difference > 0
+    ? raisePayment(nextJob, payment, difference)
+    : lowerPayments(nextJob, [payment], -difference);
+}
+
 export function getWorkMonth(item: WorkItem): YearMonth {
   return getYearMonth(item.startDate);
 }
@@ -80,20 +91,22 @@ function transferOccurrenceFee(
   const { seriesId, occurrenceAmount } = item;
   const workMonth = getWorkMonth(item);
   if (seriesId === null || occurrenceAmount === null || workMonth === previousMonth) return job;
-  const findPayment = (month: YearMonth) =>
-    listUnsettledPayments(job).find((payment) => isSettlementOf(payment, seriesId, month));
 
-  const source = findPayment(previousMonth);
+  const source = findUnsettledPayment(job, seriesId, previousMonth);
   if (!source) return job;
   const loweredJob = lowerPayments(job, [source], occurrenceAmount);
   const amount = getJobFee(job) - getJobFee(loweredJob);
 
-  const target = findPayment(workMonth);
+  const target = findUnsettledPayment(job, seriesId, workMonth);
   if (target) return raisePayment(loweredJob, target, amount);
   const payday =
     source.payday && addMonthsToPayday(source.payday, countMonthsBetween(previousMonth, workMonth));
   const payment = createJobPayment(job, generateId(), amount, payday);
   return appendPayments(loweredJob, [{ ...payment, settlement: { seriesId, workMonth } }]);
+}
+
+function findUnsettledPayment(job: Job, seriesId: string | null, workMonth: YearMonth): Payment | undefined {
+  return listUnsettledPayments(job).find((payment) => isSettlementOf(payment, seriesId, workMonth));
 }
 
 function isSettlementOf({ settlement }: Payment, seriesId: string | null, workMonth: YearMonth): boolean {
