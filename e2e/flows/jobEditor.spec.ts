@@ -91,6 +91,20 @@ test('six months of weekly classes paid monthly take at most 15 taps', async ({ 
   );
 });
 
+test('Split selects the amount, so that typing replaces it', async ({ app, page }) => {
+  await app.open('/', { data: 'empty' });
+  await new JobEditorPage(app).startJob('Spring wedding', '1500000');
+  await app.tapButton('Add Payment');
+  await app.tapButton('Split');
+  const amountField = page.getByRole('textbox', { name: 'This payment' });
+  await expect(amountField).toHaveJSProperty('selectionStart', 0);
+  await expect(amountField).toHaveJSProperty('selectionEnd', '1,500,000'.length);
+
+  await page.keyboard.type('300000');
+
+  await expect(amountField).toHaveValue('300,000');
+});
+
 test('known fault: Hangul composed in the middle of a title survives an update of the totals', async ({
   app,
   page,

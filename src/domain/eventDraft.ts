@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { getClockTime, getLocalDate, type ClockTime, type IsoDate } from './dates';
 import type { EventDetails } from './deviceEvent';
 import { createRequiredTextSchema } from './validation';
+import { DEFAULT_START_TIME } from './workItem';
 
 const MAX_TITLE_LENGTH = 200;
-const DEFAULT_START_TIME = '10:00';
 const DEFAULT_END_TIME = '11:00';
 
 /** An end before the start is reported at `endDate`. */

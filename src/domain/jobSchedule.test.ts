@@ -1,4 +1,4 @@
-import { listScheduleEntries, selectCurrentEntries, type ScheduleEntry } from './jobSchedule';
+import { listScheduleEntries, selectEntriesFromDate, type ScheduleEntry } from './jobSchedule';
 import { buildJob } from '../../dev/sampleData/buildJob';
 
 const job = buildJob({
@@ -20,6 +20,10 @@ test('orders the entries by date, with work before pay and undated parts last', 
   expect(listIds(listScheduleEntries(job))).toEqual(['first', 'second', 'third', 'dated', 'undated']);
 });
 
-test('selects the first unfinished entries and the next payment that is owed', () => {
-  expect(listIds(selectCurrentEntries(listScheduleEntries(job), 1))).toEqual(['second', 'dated']);
+test.each([
+  ['2027-02-17', ['first', 'second', 'dated']],
+  ['2027-03-09', ['second', 'third', 'dated']],
+  ['2027-06-01', ['dated', 'undated']],
+])('selects two entries from %s and the next payment that is owed', (date, expectedIds) => {
+  expect(listIds(selectEntriesFromDate(listScheduleEntries(job), date, 2))).toEqual(expectedIds);
 });

@@ -1,5 +1,6 @@
-import { clamp, sortBy, union } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
+import type { IsoDate } from './dates';
 import type { Job } from './job';
 import type { Payment } from './payment';
 import { getPaymentSortKey, isSettled } from './paymentAmounts';
@@ -13,18 +14,23 @@ export function listScheduleEntries(job: Job): ScheduleEntry[] {
     ...sortWorkItems(job.workItems).map((item) => ({ kind: 'workItem' as const, item })),
     ...job.payments.map((payment) => ({ kind: 'payment' as const, payment })),
   ];
-  return sortBy(entries, [
-    (entry) => (entry.kind === 'workItem' ? entry.item.startDate : getPaymentSortKey(entry.payment)),
-  ]);
+  return sortBy(entries, [getSortKey]);
 }
 
-/** Returns `entryCount` consecutive entries from the first unfinished one, and the next payment that is owed. */
-export function selectCurrentEntries(entries: ScheduleEntry[], entryCount: number): ScheduleEntry[] {
-  const startIndex = clamp(entries.findIndex(isUnfinished), 0, Math.max(0, entries.length - entryCount));
-  const nextPayments = entries.filter((entry) => entry.kind === 'payment' && isUnfinished(entry)).slice(0, 1);
-  return union(entries.slice(startIndex, startIndex + entryCount), nextPayments);
+/** Returns `entryCount` consecutive entries from `date`, or the last ones, together with the first unsettled payment. */
+export function selectEntriesFromDate(
+  entries: ScheduleEntry[],
+  date: IsoDate,
+  entryCount: number,
+): ScheduleEntry[] {
+  const earlierCount = entries.filter((entry) => getSortKey(entry) < date).length;
+  const startIndex = Math.min(earlierCount, entries.length - entryCount);
+  const nextPayment = entries.find((entry) => entry.kind === 'payment' && !isSettled(entry.payment));
+  return entries.filter(
+    (entry, index) => entry === nextPayment || (index >= startIndex && index < startIndex + entryCount),
+  );
 }
 
-function isUnfinished(entry: ScheduleEntry): boolean {
-  return entry.kind === 'workItem' ? entry.item.doneAt === null : !isSettled(entry.payment);
+function getSortKey(entry: ScheduleEntry): string {
+  return entry.kind === 'workItem' ? entry.item.startDate : getPaymentSortKey(entry.payment);
 }

@@ -8,6 +8,7 @@ import {
   type DateRange,
   type IsoDate,
 } from './dates';
+import type { EventTiming } from './deviceEvent';
 import { createOptionalTextSchema } from './validation';
 
 export const WORK_STATUSES = ['open', 'done', 'cancelled'] as const;
@@ -15,6 +16,8 @@ export type WorkStatus = (typeof WORK_STATUSES)[number];
 
 /** The most days from an item's `startDate` to its `endDate`. It bounds the index scan of a range query. */
 export const MAX_ITEM_DURATION_DAYS = 366;
+
+export const DEFAULT_START_TIME: ClockTime = '10:00';
 
 /** A schedule item that is not a payday. A one-day item has `endDate` equal to `startDate`. */
 export interface WorkItem extends DateRange {
@@ -57,10 +60,10 @@ export function moveWorkItem(item: WorkItem, startDate: IsoDate): WorkItem {
   return { ...item, startDate, endDate: addDays(startDate, countDaysBetween(item.startDate, item.endDate)) };
 }
 
-/** Returns the date that a new item starts at: the date of the job's last item, unless that has passed. */
-export function suggestItemDate(items: readonly WorkItem[], currentDate: IsoDate): IsoDate {
-  const lastDate = sortWorkItems(items).at(-1)?.startDate ?? currentDate;
-  return lastDate > currentDate ? lastDate : currentDate;
+/** Returns the date that a new item starts at: the date of the last of `items`, or `minDate` if that is later. */
+export function suggestItemDate(items: readonly WorkItem[], minDate: IsoDate): IsoDate {
+  const lastDate = sortWorkItems(items).at(-1)?.startDate ?? minDate;
+  return lastDate > minDate ? lastDate : minDate;
 }
 
 /** Returns one hour after `startTime`, or the last minute of the day. */
@@ -74,21 +77,21 @@ export function hasValidTimes({ startDate, endDate, startTime, endTime }: WorkIt
 }
 
 /** Returns the first of `otherItems` that shares time with `item`. An item with no `startTime` overlaps nothing. */
-export function findOverlappingItem<Item extends WorkItem>(
-  item: WorkItem,
+export function findOverlappingItem<Item extends EventTiming>(
+  item: EventTiming,
   otherItems: readonly Item[],
 ): Item | undefined {
   if (item.startTime === null) return undefined;
   const span = getTimeSpan(item);
   return otherItems.find((otherItem) => {
-    if (otherItem.id === item.id || otherItem.startTime === null) return false;
+    if (otherItem.startTime === null) return false;
     const otherSpan = getTimeSpan(otherItem);
     return span.start === otherSpan.start || (span.start < otherSpan.end && otherSpan.start < span.end);
   });
 }
 
 /** Without `endTime`, a one-day item is an instant and a longer item lasts to the end of `endDate`. */
-function getTimeSpan({ startDate, endDate, startTime, endTime }: WorkItem) {
+function getTimeSpan({ startDate, endDate, startTime, endTime }: EventTiming) {
   const defaultEndTime = startDate === endDate ? startTime : '24:00';
   return { start: `${startDate} ${startTime}`, end: `${endDate} ${endTime ?? defaultEndTime}` };
 }

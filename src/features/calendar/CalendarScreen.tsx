@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { CalendarHeader } from './CalendarHeader';
-import { DaySheetContent } from './daySheet/DaySheetContent';
+import { CalendarSheetContent } from './CalendarSheetContent';
 import { FirstJobPrompt } from './FirstJobPrompt';
 import { MonthPage } from './MonthPage';
 import { MonthPager } from './MonthPager';
@@ -11,16 +11,14 @@ import { MonthTotalsBar } from './MonthTotalsBar';
 import { TODAY_BUTTON_INSET, TodayButton } from './TodayButton';
 import { useCalendarSelection } from './useCalendarSelection';
 import { hasAnyJob } from '../../database/queries/jobs';
-import { addMonths, getMonthGridRange } from '../../domain/dates';
+import { addMonths, createDate, getMonthGridRange } from '../../domain/dates';
 import { useLocalization } from '../../i18n/useLocalization';
 import { useQuery } from '../../store/useQuery';
 import { useStoreState } from '../../store/useStore';
-import { MonthPicker } from '../../ui/calendar/MonthPicker';
 import { WeekdayHeader } from '../../ui/calendar/WeekdayHeader';
 import { FLOATING_BUTTON_INSET, FloatingAddButton } from '../../ui/FloatingAddButton';
 import { Screen } from '../../ui/screen/Screen';
 import { Sheet } from '../../ui/sheet/Sheet';
-import { SheetPanel } from '../../ui/sheet/SheetPanel';
 import { CalendarAccessNotice } from '../deviceCalendar/CalendarAccessNotice';
 import { useDeviceCalendar } from '../deviceCalendar/useDeviceCalendar';
 
@@ -35,6 +33,12 @@ export function CalendarScreen() {
     startDate: getMonthGridRange(addMonths(visibleMonth, -1), firstWeekday).startDate,
     endDate: getMonthGridRange(addMonths(visibleMonth, 1), firstWeekday).endDate,
   });
+
+  function openNewJob() {
+    router.navigate(
+      visibleMonth === currentMonth ? '/job/new' : `/job/new?date=${createDate(visibleMonth, 1)}`,
+    );
+  }
 
   return (
     <Screen>
@@ -63,33 +67,18 @@ export function CalendarScreen() {
       {!hasJobs && <FirstJobPrompt onPress={openNewJob} />}
       <FloatingAddButton label={t('common.addJob')} onPress={openNewJob} />
       <Sheet onClose={closeSheet}>
-        {sheet?.kind === 'monthPicker' ? (
-          <SheetPanel title={t('dates.chooseMonth')}>
-            <MonthPicker
-              selectedMonth={visibleMonth}
-              onSelect={(yearMonth) => {
-                showMonth(yearMonth);
-                closeSheet();
-              }}
-            />
-          </SheetPanel>
-        ) : (
-          sheet && (
-            <DaySheetContent
-              key={sheet.date}
-              date={sheet.date}
-              calendarAccess={calendarAccess}
-              onClose={closeSheet}
-            />
-          )
+        {sheet && (
+          <CalendarSheetContent
+            sheet={sheet}
+            visibleMonth={visibleMonth}
+            calendarAccess={calendarAccess}
+            onMonthChange={showMonth}
+            onClose={closeSheet}
+          />
         )}
       </Sheet>
     </Screen>
   );
-}
-
-function openNewJob() {
-  router.navigate('/job/new');
 }
 
 /** Returns the corner of the grid that lies under its floating buttons. */

@@ -79,7 +79,7 @@ function Total({ label, amount, color, onPress }: TotalProps) {
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.amount}
       >
-        {amount < MIN_COMPACT_AMOUNT ? formatNumber(amount) : formatCompactAmount(amount)}
+        {Math.abs(amount) < MIN_COMPACT_AMOUNT ? formatNumber(amount) : formatCompactAmount(amount)}
       </Text>
     </Touchable>
   );

@@ -1,10 +1,10 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
-import { createDate, getYearMonth, isIsoDate, type IsoDate, type YearMonth } from '../../domain/dates';
+import { getYearMonth, isIsoDate, isYearMonth, type IsoDate, type YearMonth } from '../../domain/dates';
 import { useStoreState } from '../../store/useStore';
 
-type CalendarSheet = { kind: 'day'; date: IsoDate } | { kind: 'monthPicker' };
+export type CalendarSheet = { kind: 'day'; date: IsoDate } | { kind: 'monthPicker' };
 
 /** Holds the visible month and the open sheet. A link sets them with `?month=` or `?date=`. */
 export function useCalendarSelection() {
@@ -47,5 +47,5 @@ function useLinkTarget(): IsoDate | YearMonth | null {
   }, [navigation, date, month]);
 
   if (isIsoDate(date)) return date;
-  return typeof month === 'string' && isIsoDate(createDate(month, 1)) ? month : null;
+  return isYearMonth(month) ? month : null;
 }

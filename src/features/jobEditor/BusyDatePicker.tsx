@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useBusyItems } from './useBusyItems';
 import { getMonthRange, getYearMonth, isDateInRange } from '../../domain/dates';
+import { getOccupiedRange } from '../../domain/deviceEvent';
 import type { Job } from '../../domain/job';
 import { useStoreState } from '../../store/useStore';
 import { DatePicker, type DatePickerProps } from '../../ui/calendar/DatePicker';
@@ -13,7 +14,7 @@ interface BusyDatePickerProps extends Pick<
   job: Job;
 }
 
-/** A `DatePicker` with a dot for each work item, including the unsaved ones of `job`. */
+/** A `DatePicker` with a dot for each device event and work item, including the unsaved items of `job`. */
 export function BusyDatePicker({ job, ...pickerProps }: BusyDatePickerProps) {
   const { currentDate, settings } = useStoreState();
   const [visibleMonth, setVisibleMonth] = useState(getYearMonth(pickerProps.selectedDate));
@@ -23,7 +24,9 @@ export function BusyDatePicker({ job, ...pickerProps }: BusyDatePickerProps) {
       {...pickerProps}
       currentDate={currentDate}
       firstWeekday={settings.firstWeekday}
-      getBusyTones={(date) => busyItems.filter((item) => isDateInRange(date, item)).map((item) => item.color)}
+      getBusyTones={(date) =>
+        busyItems.filter((item) => isDateInRange(date, getOccupiedRange(item))).map((item) => item.tone)
+      }
       onVisibleMonthChange={setVisibleMonth}
     />
   );

@@ -3,12 +3,12 @@ import { ColorPanel } from './details/ColorPanel';
 import { EntryModePanel } from './fee/EntryModePanel';
 import { PaydayPanel } from './payday/PaydayPanel';
 import { PaymentShortcuts } from './payday/PaymentShortcuts';
+import { ReceiptsPanel } from './payday/ReceiptsPanel';
 import { NewItemPanel } from './schedule/NewItemPanel';
 import type { EditorPanel } from './useEditorPanel';
 import type { DraftController } from './useJobDraft';
 import { WorkItemPanel } from './workItem/WorkItemPanel';
 import type { Job } from '../../domain/job';
-import { DraftPaymentPanel } from '../payments/DraftPaymentPanel';
 import { MissingPaymentPanel } from '../payments/MissingPaymentPanel';
 import { TagPanel } from '../tags/TagPanel';
 
@@ -63,22 +63,15 @@ export function EditorPanelContent({
         />
       );
     case 'receipts':
-      return (
-        <DraftPaymentPanel
-          job={job}
-          paymentId={panel.paymentId}
-          onChange={draft.setFields}
-          onClose={onClose}
-        />
-      );
+      return <ReceiptsPanel draft={draft} paymentId={panel.paymentId} onClose={onClose} />;
     case 'payday': {
       const payment = job.payments.find(({ id }) => id === panel.paymentId);
       if (!payment) return <MissingPaymentPanel onClose={onClose} />;
       return (
         <PaydayPanel draft={draft} payment={payment} onClose={onClose}>
           <PaymentShortcuts
+            draft={draft}
             payment={payment}
-            storedJob={draft.storedJob}
             onOpenReceipts={() => onOpenPanel({ kind: 'receipts', paymentId: payment.id })}
             onClose={onClose}
           />

@@ -9,6 +9,7 @@ import { TagChips } from './details/TagChips';
 import { TitleField } from './details/TitleField';
 import { EditorPanelContent } from './EditorPanelContent';
 import { FeeCard } from './fee/FeeCard';
+import { OverdueNotice } from './schedule/OverdueNotice';
 import { ScheduleCard } from './schedule/ScheduleCard';
 import { useEditorPanel } from './useEditorPanel';
 import { useJobEditor } from './useJobEditor';
@@ -26,9 +27,10 @@ import { AttachmentSection } from '../attachments/AttachmentSection';
 interface JobEditorProps {
   job: Job;
   mode: 'new' | 'copy' | 'stored';
+  onDeleted?: () => void;
 }
 
-export function JobEditor({ job, mode }: JobEditorProps) {
+export function JobEditor({ job, mode, onDeleted }: JobEditorProps) {
   const { t } = useLocalization();
   const parameters = useLocalSearchParams();
   const addItemOn = isIsoDate(parameters.addItemOn) ? parameters.addItemOn : undefined;
@@ -36,6 +38,11 @@ export function JobEditor({ job, mode }: JobEditorProps) {
   const { control, draft, feeMessage, hasChanges, scrollViewRef, feeInputRef, closeEditor, submitJob } =
     useJobEditor(job, mode === 'new' ? PREFILL_PARTS : []);
   const { template } = draft.prefillSource;
+
+  function closeDeletedJob() {
+    onDeleted?.();
+    closeEditor();
+  }
 
   return (
     <>
@@ -74,6 +81,12 @@ export function JobEditor({ job, mode }: JobEditorProps) {
             message={t('jobEditor.prefilled', { title: template.title })}
           />
         )}
+        {mode === 'stored' && (
+          <OverdueNotice
+            job={draft.job}
+            onOpenPayment={(paymentId) => openPanel({ kind: 'receipts', paymentId })}
+          />
+        )}
         <FeeCard
           draft={draft}
           error={feeMessage}
@@ -95,7 +108,7 @@ export function JobEditor({ job, mode }: JobEditorProps) {
             hasChanges={hasChanges}
             onOpenPanel={openPanel}
             onClose={closePanel}
-            onJobDeleted={closeEditor}
+            onJobDeleted={closeDeletedJob}
           />
         )}
       </Sheet>

@@ -27,16 +27,22 @@ test('acceptance check 3: "end of month" for March 2025 puts a banner on the cal
   await fillField('Title', 'Logo redesign');
   await fillField('Fee', '500000');
   await pressControl('Add Payment');
-  await pressInSheet('Other month', 'radio');
-  await pressInSheet('Previous year');
-  await pressInSheet('Previous year');
-  await pressInSheet('March 2025', 'radio');
+  await pressInSheet('Mar, Work month', 'radio');
   await pressInSheet('End, 21–31', 'radio');
   await pressInSheet('Set to End of Mar, 2025');
 
   await pressControl('Save');
 
   expect(await screen.findAllByLabelText(/End of Mar.* · Logo redesign/)).toHaveLength(11);
+});
+
+test('starts a schedule item in the month that the calendar showed', async () => {
+  const { pressControl } = await renderJobEditor({ url: '/?month=2027-10' });
+  await pressControl('Add job');
+
+  await pressControl('Add Visit');
+
+  expect(screen.getByRole('button', { name: 'Add on Oct 1' })).toBeOnTheScreen();
 });
 
 test('takes the VAT out of an amount that includes it', async () => {
@@ -114,19 +120,31 @@ test('creates one job and goes back one screen on a double tap of Save', async (
   expect(getUrl()).toBe('/jobs');
 });
 
-test('rolls a failed write back, shows a toast and keeps the draft for another try', async () => {
-  const { pressControl, fillField, listStoredJobs, services } = await renderJobEditor();
-  await fillField('Title', 'Menu board');
-  await fillField('Fee', '500000');
-  const restoreCommits = failCommits(services.sqlite);
+describe('a failed write', () => {
+  async function failSave() {
+    const editor = await renderJobEditor();
+    await editor.fillField('Title', 'Menu board');
+    await editor.fillField('Fee', '500000');
+    const restoreCommits = failCommits(editor.services.sqlite);
+    await editor.pressControl('Save');
+    restoreCommits();
+    return editor;
+  }
 
-  await pressControl('Save');
-  expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
-  expect(listStoredJobs()).toEqual([]);
+  test('rolls back and shows a toast', async () => {
+    const { listStoredJobs } = await failSave();
 
-  restoreCommits();
-  await pressControl('Save');
-  expect(listStoredJobs()).toMatchObject([{ title: 'Menu board', payments: [{ enteredAmount: 500_000 }] }]);
+    expect(await screen.findByText(/Couldn’t save/)).toBeOnTheScreen();
+    expect(listStoredJobs()).toEqual([]);
+  });
+
+  test('keeps the draft for another try', async () => {
+    const { pressControl, listStoredJobs } = await failSave();
+
+    await pressControl('Save');
+
+    expect(listStoredJobs()).toMatchObject([{ title: 'Menu board', payments: [{ enteredAmount: 500_000 }] }]);
+  });
 });
 
 test('asks before it discards typed text', async () => {

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import { noop, range } from 'es-toolkit';
 import { router } from 'expo-router';
 
 import { buildJob } from '../../../dev/sampleData/buildJob';
 import { SAMPLE_SENDERS } from '../../../dev/sampleData/sampleSender';
 import { findDialog } from '../../../dev/testing/renderApp';
 import { renderJobEditor } from '../../../dev/testing/renderJobEditor';
+import { addDays } from '../../domain/dates';
 
 const job = buildJob({
   clientName: 'Oreum Coffee',
@@ -100,6 +102,40 @@ test('sets the work status to done when the last item is checked', async () => {
   expect(screen.getByRole('radio', { name: 'Done' })).toBeChecked();
 });
 
+test('lists a long series from the day that it was opened from', async () => {
+  const workItems = range(20).map((index) => ({ startDate: addDays('2027-03-02', index * 7) }));
+  await renderJobEditor({ url: '/job/job-1?date=2027-05-11', jobs: [buildJob({ workItems })] });
+
+  const [firstRow] = await screen.findAllByLabelText(/^Deadline, /);
+
+  expect(firstRow).toHaveAccessibleName('Deadline, Tue, May 11');
+});
+
+describe('an overdue payment', () => {
+  const openOverdueJob = () => renderJobEditor({ url: '/job/job-1', jobs: [job], now: '2027-04-03T09:00' });
+
+  test.each([
+    ['Invoice', '/invoice'],
+    ['Remind', '/remind'],
+  ])('leads from its notice to %s', async (action, expectedPath) => {
+    const { pressControl, pressInSheet, getUrl } = await openOverdueJob();
+    await pressControl('A payment is 3 days late, ₩700,000');
+
+    await pressInSheet(action);
+
+    expect(getUrl()).toBe(`${expectedPath}?paymentId=${job.payments[1].id}`);
+  });
+
+  test('offers no Invoice or Remind while its amount is unsaved', async () => {
+    const { pressControl, fillField } = await openOverdueJob();
+    await fillField('Fee', '1200000');
+
+    await pressControl('A payment is 3 days late, ₩900,000');
+
+    expect(screen.queryByRole('button', { name: /^(Invoice|Remind)$/ })).toBeNull();
+  });
+});
+
 describe('a change stored while the editor is open', () => {
   async function openEditedJob() {
     const editor = await openJob();
@@ -188,6 +224,18 @@ describe('deleting', () => {
     const expectedText =
       /3 schedule items, ₩700,000 still owed\. The ₩300,000 you received will leave your income/;
     expect((await findDialog()).getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('keeps the editor on screen until it has closed', async () => {
+    const { pressInDialog } = await openDeletionDialog();
+    // The screen stays mounted, as it does on a phone during the closing transition.
+    const spies = [jest.spyOn(router, 'back'), jest.spyOn(router, 'replace')];
+    for (const spy of spies) spy.mockImplementation(noop);
+
+    await pressInDialog('Delete');
+    for (const spy of spies) spy.mockRestore();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Logo redesign');
   });
 
   test.each([

@@ -29,11 +29,11 @@ interface DayPanelProps {
   date: IsoDate;
   calendarAccess: CalendarAccess;
   onAddItem: () => void;
-  onCheckPayment: (paymentId: string) => void;
+  onOpenPayment: (paymentId: string) => void;
   onOpenRoute: (href: Href) => void;
 }
 
-export function DayPanel({ date, calendarAccess, onAddItem, onCheckPayment, onOpenRoute }: DayPanelProps) {
+export function DayPanel({ date, calendarAccess, onAddItem, onOpenPayment, onOpenRoute }: DayPanelProps) {
   const { t, language, formatLongDate } = useLocalization();
   const { currentDate } = useStoreState();
   const { workItems, payments } = useQuery(getCalendarRecords, { startDate: date, endDate: date });
@@ -43,7 +43,7 @@ export function DayPanel({ date, calendarAccess, onAddItem, onCheckPayment, onOp
   const dayPayments = listDayPayments(payments, date);
   const holidayNames = getHolidays(date).map((holiday) => holiday.name[language]);
 
-  const openJob = (jobId: string) => onOpenRoute(`/job/${jobId}`);
+  const openJob = (jobId: string) => onOpenRoute(`/job/${jobId}?date=${date}`);
   const openEvent = (eventKey: string) => onOpenRoute({ pathname: '/event', params: { date, eventKey } });
 
   return (
@@ -74,7 +74,7 @@ export function DayPanel({ date, calendarAccess, onAddItem, onCheckPayment, onOp
           )}
         </ListCard>
       )}
-      <DayPaymentSections dayPayments={dayPayments} onCheckPayment={onCheckPayment} onOpenJob={openJob} />
+      <DayPaymentSections dayPayments={dayPayments} onOpenPayment={onOpenPayment} />
       {entries.length + dayPayments.length === 0 && (
         <Card style={styles.emptyCard}>
           <CatImage scale={2} />

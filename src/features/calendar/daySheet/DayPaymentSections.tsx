@@ -12,18 +12,17 @@ const PRECISIONS = ['exact', 'fuzzy'] as const;
 
 interface DayPaymentSectionsProps {
   dayPayments: DayPayment[];
-  onCheckPayment: (paymentId: string) => void;
-  onOpenJob: (jobId: string) => void;
+  onOpenPayment: (paymentId: string) => void;
 }
 
-export function DayPaymentSections({ dayPayments, onCheckPayment, onOpenJob }: DayPaymentSectionsProps) {
+export function DayPaymentSections({ dayPayments, onOpenPayment }: DayPaymentSectionsProps) {
   const { t } = useLocalization();
   const { haptics } = useServices();
   const uncheckPayment = useUncheckPayment();
 
   function changeCheckedState(payment: PaymentEntry, isChecked: boolean) {
     haptics.playSelection();
-    if (isChecked) onCheckPayment(payment.id);
+    if (isChecked) onOpenPayment(payment.id);
     else uncheckPayment(payment);
   }
 
@@ -46,7 +45,7 @@ export function DayPaymentSections({ dayPayments, onCheckPayment, onOpenJob }: D
                   onChange={(isChecked) => changeCheckedState(payment, isChecked)}
                 />
               }
-              onPress={() => onOpenJob(payment.job.id)}
+              onPress={() => onOpenPayment(payment.id)}
             />
           ))}
         </ListCard>

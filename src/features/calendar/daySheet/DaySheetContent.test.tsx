@@ -28,23 +28,38 @@ test('a link from another tab opens the day with every holiday in full', async (
   expect((await findSheet()).getByText("Children's Day · Buddha's Birthday")).toBeOnTheScreen();
 });
 
-test('a row opens its job', async () => {
+test('a work item opens its job', async () => {
   const { user, sheet, getUrl } = await openDaySheet();
 
   await user.press(
     sheet.getByRole('button', { name: 'Logo redesign, Meeting · Oreum Coffee · Seongsu, 10:30 AM' }),
   );
 
-  expect(getUrl()).toBe('/job/job-1');
+  expect(getUrl()).toBe('/job/job-1?date=2027-02-17');
 });
 
-test('checking an item stores it as done, with a haptic', async () => {
-  const { user, sheet, database, services } = await openDaySheet();
-  const playSuccess = jest.spyOn(services.haptics, 'playSuccess');
+test('a payment opens its panel, which offers Remind', async () => {
+  const { user, sheet } = await openDaySheet();
+
+  await user.press(sheet.getByRole('button', { name: /^Logo redesign.*₩500,000/ }));
+
+  expect(sheet.getByRole('button', { name: 'Remind' })).toBeOnTheScreen();
+});
+
+test('checking an item stores it as done', async () => {
+  const { user, sheet, database } = await openDaySheet();
 
   await user.press(sheet.getByRole('checkbox', { name: 'Done: Logo redesign' }));
 
   expect(findJob(database, 'job-1')?.workItems[0].doneAt).toBe(Date.parse('2027-02-17T09:41+09:00'));
+});
+
+test('checking an item plays a haptic', async () => {
+  const { user, sheet, services } = await openDaySheet();
+  const playSuccess = jest.spyOn(services.haptics, 'playSuccess');
+
+  await user.press(sheet.getByRole('checkbox', { name: 'Done: Logo redesign' }));
+
   expect(playSuccess).toHaveBeenCalledTimes(1);
 });
 

@@ -44,7 +44,7 @@ export function DaySheetContent({ date, calendarAccess, onClose }: DaySheetConte
           date={date}
           calendarAccess={calendarAccess}
           onAddItem={hasJobs ? () => setPanel({ kind: 'jobChooser' }) : addItemToNewJob}
-          onCheckPayment={(paymentId) => setPanel({ kind: 'payment', paymentId })}
+          onOpenPayment={(paymentId) => setPanel({ kind: 'payment', paymentId })}
           onOpenRoute={openRoute}
         />
       );

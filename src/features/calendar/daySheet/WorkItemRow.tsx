@@ -3,9 +3,8 @@ import { setWorkItemDone } from '../../../database/commands/jobs';
 import type { IsoDate } from '../../../domain/dates';
 import type { WorkItemEntry } from '../../../domain/entries';
 import { joinDetails } from '../../../i18n/joinDetails';
-import { useLocalization } from '../../../i18n/useLocalization';
 import { useExecuteCommand } from '../../../store/useExecuteCommand';
-import { useStoreState } from '../../../store/useStore';
+import { useScheduleTypeLookup } from '../../jobEditor/useScheduleTypeLookup';
 
 interface WorkItemRowProps {
   item: WorkItemEntry;
@@ -14,15 +13,14 @@ interface WorkItemRowProps {
 }
 
 export function WorkItemRow({ item, date, onOpenJob }: WorkItemRowProps) {
-  const { formatScheduleTypeName } = useLocalization();
   const executeCommand = useExecuteCommand();
-  const scheduleType = useStoreState().scheduleTypes.find(({ id }) => id === item.typeId);
+  const getScheduleType = useScheduleTypeLookup();
   const { job } = item;
 
   return (
     <AgendaRow
       title={job.title}
-      details={joinDetails(scheduleType && formatScheduleTypeName(scheduleType), job.client, item.location)}
+      details={joinDetails(getScheduleType(item.typeId).name, job.client, item.location)}
       timing={item}
       date={date}
       tone={job.color}

@@ -27,13 +27,14 @@ interface FeeCardProps {
 export function FeeCard({ draft, error, inputRef, onChooseEntryMode }: FeeCardProps) {
   const { t } = useLocalization();
   const { vatMode, payments } = draft.job;
+  const isSeriesTotal = payments.some((payment) => payment.settlement !== null);
   const mode = t(vatMode === 'included' ? 'jobEditor.fee.vatIncluded' : 'jobEditor.fee.beforeTax');
 
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text aria-hidden variant="caption" color="secondary">
-          {t('jobEditor.fee.label')}
+        <Text aria-hidden variant="caption" color="secondary" style={styles.label}>
+          {t(isSeriesTotal ? 'jobEditor.fee.seriesTotal' : 'jobEditor.fee.label')}
         </Text>
         <Touchable
           label={t('jobEditor.fee.entryMode', { mode })}
@@ -63,6 +64,7 @@ export function FeeCard({ draft, error, inputRef, onChooseEntryMode }: FeeCardPr
 const styles = StyleSheet.create({
   card: { paddingVertical: 2 },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginBottom: -10 },
+  label: { flexShrink: 1 },
   modeButton: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -15,12 +15,20 @@ interface InstalmentFieldProps {
   field: InstalmentAmount;
   /** True when the job has no fee yet, so that the field asks for it. */
   isWholeFee: boolean;
+  autoFocus: boolean;
   summary: string;
   error: string | null;
   inputRef: TextInputProps['ref'];
 }
 
-export function InstalmentField({ field, isWholeFee, summary, error, inputRef }: InstalmentFieldProps) {
+export function InstalmentField({
+  field,
+  isWholeFee,
+  autoFocus,
+  summary,
+  error,
+  inputRef,
+}: InstalmentFieldProps) {
   const { t, formatAmount } = useLocalization();
   const label = t(isWholeFee ? 'jobEditor.fee.label' : 'jobEditor.payday.amount');
   const isPercent = field.unit === 'percent';
@@ -28,6 +36,7 @@ export function InstalmentField({ field, isWholeFee, summary, error, inputRef }:
     label,
     variant: 'heading',
     value: field.text,
+    selectTextOnFocus: true,
     onChangeText: field.changeText,
   } as const;
 
@@ -41,7 +50,7 @@ export function InstalmentField({ field, isWholeFee, summary, error, inputRef }:
           {isPercent ? (
             <PercentInput {...inputProps} ref={inputRef} autoFocus />
           ) : (
-            <AmountInput {...inputProps} ref={inputRef} />
+            <AmountInput {...inputProps} ref={inputRef} autoFocus={autoFocus} />
           )}
         </View>
         {!isWholeFee && (

@@ -41,6 +41,27 @@ test('offers only the four weeks of February 2027, each with its days', async ()
   expect(screen.queryByRole('radio', { name: /^Week 5/ })).toBeNull();
 });
 
+test('sets a payday in a month of another year', async () => {
+  const { pressControl, pressInSheet } = await openJob();
+  await pressControl(/^Payment, End of Mar/);
+  await pressInSheet('Other month', 'radio');
+  await pressInSheet('Next year');
+  await pressInSheet('January 2028', 'radio');
+
+  await pressInSheet('Set to End of Jan, 2028');
+
+  expect(listPaymentLabels()).toEqual(['Payment, End of Jan, 2028, ₩1,000,000']);
+});
+
+test('starts the exact date of a fuzzy payday at its estimate date', async () => {
+  const { pressControl, pressInSheet } = await openJob();
+  await pressControl(/^Payment, End of Mar/);
+
+  await pressInSheet('Exact date', 'radio');
+
+  expect(screen.getByRole('radio', { name: 'Wednesday, March 31' })).toBeChecked();
+});
+
 test('splits off a deposit by percentage on an exact date', async () => {
   const { pressControl, pressInSheet, fillField } = await openJob();
   await pressControl('Add Payment');

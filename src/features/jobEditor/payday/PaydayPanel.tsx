@@ -11,8 +11,8 @@ import { getJobFee, type Job } from '../../../domain/job';
 import type { Payment } from '../../../domain/payment';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useStoreState } from '../../../store/useStore';
+import { FormActions } from '../../../ui/form/FormActions';
 import { SheetPanel } from '../../../ui/sheet/SheetPanel';
-import { PanelActions } from '../PanelActions';
 import { PanelHeaderButton } from '../PanelHeaderButton';
 import type { ItemPanelProps } from '../schedule/itemPanelProps';
 import { TypeChips } from '../schedule/TypeChips';
@@ -38,7 +38,9 @@ export function PaydayPanel({
   const fee = getJobFee(job);
   const form = usePaydayForm(job, { payment, typeId, date });
   const { inputRef, visibleError, revealError } = useRequiredInput(form.amountField.text, form.error);
-  const [isAmountVisible, setIsAmountVisible] = useState(fee === 0 || form.amountField.amount !== fee);
+  const [startsWithAmount] = useState(fee === 0 || form.amountField.amount !== fee);
+  const [isSplitting, setIsSplitting] = useState(false);
+  const isAmountVisible = startsWithAmount || isSplitting;
   const confirmLabel = usePaydayConfirmLabel(form.payday);
 
   function applyJob(nextJob: Job) {
@@ -54,14 +56,14 @@ export function PaydayPanel({
           <PanelHeaderButton
             label={t('jobEditor.payday.split')}
             icon={Split}
-            onPress={() => setIsAmountVisible(true)}
+            onPress={() => setIsSplitting(true)}
           />
         )
       }
       footer={
-        <PanelActions
-          confirmLabel={confirmLabel}
-          onConfirm={() => (form.error ? revealError() : applyJob(form.nextJob))}
+        <FormActions
+          saveLabel={confirmLabel}
+          onSave={() => (form.error ? revealError() : applyJob(form.nextJob))}
           onDelete={payment?.payday ? () => applyJob(setPayday(job, payment, null)) : undefined}
         />
       }
@@ -75,12 +77,19 @@ export function PaydayPanel({
         <InstalmentField
           field={form.amountField}
           isWholeFee={fee === 0}
+          autoFocus={isSplitting}
           summary={form.error ? '' : describeSplit({ ...form, job }, currentDate, localization)}
           error={visibleError}
           inputRef={inputRef}
         />
       )}
-      <PaydayPicker job={job} payday={form.payday} workDate={form.workDate} onChange={form.setPayday} />
+      <PaydayPicker
+        job={job}
+        payday={form.payday}
+        workDate={form.workDate}
+        defaultExactDate={payment?.payday ? undefined : currentDate}
+        onChange={form.setPayday}
+      />
       {children}
     </SheetPanel>
   );

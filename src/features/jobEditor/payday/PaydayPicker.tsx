@@ -21,25 +21,28 @@ interface PaydayPickerProps {
   payday: Payday;
   /** The date of the work that is paid, from which the offered months count. */
   workDate: IsoDate;
+  /** The date that the first switch to an exact payday selects. Defaults to the estimate date of `payday`. */
+  defaultExactDate?: IsoDate;
   onChange: (payday: Payday) => void;
 }
 
-export function PaydayPicker({ job, payday, workDate, onChange }: PaydayPickerProps) {
+export function PaydayPicker({ job, payday, workDate, defaultExactDate, onChange }: PaydayPickerProps) {
   const { t, formatDate } = useLocalization();
   const { currentDate } = useStoreState();
   const { typeId } = payday;
   const precision = payday.kind === 'exact' ? 'exact' : 'fuzzy';
-  const [otherPayday, setOtherPayday] = useState<Payday>(
-    precision === 'exact'
-      ? createDefaultPayday(typeId, workDate)
-      : { typeId, kind: 'exact', date: currentDate },
-  );
+  const { estimateDate } = resolvePayday(payday);
+  const [otherPayday, setOtherPayday] = useState<Payday | null>(null);
 
   /** Each precision keeps its choice, so that a look at the other one loses nothing. */
   function changePrecision(nextPrecision: typeof precision) {
     if (nextPrecision === precision) return;
+    const defaultPayday: Payday =
+      nextPrecision === 'exact'
+        ? { typeId, kind: 'exact', date: defaultExactDate ?? estimateDate }
+        : createDefaultPayday(typeId, workDate);
     setOtherPayday(payday);
-    onChange({ ...otherPayday, typeId });
+    onChange({ ...(otherPayday ?? defaultPayday), typeId });
   }
 
   return (
@@ -77,7 +80,7 @@ export function PaydayPicker({ job, payday, workDate, onChange }: PaydayPickerPr
             icon={Clock}
             tone="expected"
             message={t('jobEditor.payday.overdueHint', {
-              date: formatDate(resolvePayday(payday).estimateDate, currentDate),
+              date: formatDate(estimateDate, currentDate),
             })}
           />
         </>

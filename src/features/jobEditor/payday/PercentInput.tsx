@@ -20,7 +20,6 @@ export function PercentInput({ value, variant, ...inputProps }: TextInputProps) 
         placeholder="0"
         inputMode="decimal"
         returnKeyType="done"
-        selectTextOnFocus
       />
     </View>
   );

@@ -9,8 +9,8 @@ import type { Payment } from '../../../domain/payment';
 import { sortWorkItems } from '../../../domain/workItem';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useServices } from '../../../services/services';
-import { useStoreState } from '../../../store/useStore';
 import { describeRefusal } from '../fee/describeFeeError';
+import { useReferenceDate } from '../useReferenceDate';
 
 interface PaydayFormOptions {
   /** The payment to change. Without it, the payday goes to the undated part of the fee, or splits the fee. */
@@ -25,8 +25,8 @@ export function usePaydayForm(
 ) {
   const localization = useLocalization();
   const { generateId } = useServices();
-  const { currentDate } = useStoreState();
-  const workDate = sortWorkItems(job.workItems).at(-1)?.endDate ?? currentDate;
+  const referenceDate = useReferenceDate();
+  const workDate = sortWorkItems(job.workItems).at(-1)?.endDate ?? referenceDate;
   const [newIds] = useState(() => ({ paymentId: generateId(), remainderId: generateId() }));
   const [payday, setPayday] = useState<Payday>(
     payment?.payday ?? (date ? { typeId, kind: 'exact', date } : createDefaultPayday(typeId, workDate)),

@@ -3,13 +3,14 @@ import { useState } from 'react';
 import { AddItemChips } from './AddItemChips';
 import { PaymentItemRow } from './PaymentItemRow';
 import { WorkItemRow } from './WorkItemRow';
-import { listScheduleEntries, selectCurrentEntries } from '../../../domain/jobSchedule';
+import { listScheduleEntries, selectEntriesFromDate } from '../../../domain/jobSchedule';
 import type { ScheduleType } from '../../../domain/scheduleType';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { Button } from '../../../ui/Button';
 import { ListCard } from '../../../ui/ListCard';
 import type { EditorPanel } from '../useEditorPanel';
 import type { DraftController } from '../useJobDraft';
+import { useReferenceDate } from '../useReferenceDate';
 
 const MAX_UNCOLLAPSED_ROW_COUNT = 8;
 const COLLAPSED_ROW_COUNT = 5;
@@ -21,11 +22,14 @@ interface ScheduleCardProps {
 
 export function ScheduleCard({ draft, onOpenPanel }: ScheduleCardProps) {
   const { t } = useLocalization();
+  const referenceDate = useReferenceDate();
   const [isExpanded, setIsExpanded] = useState(false);
   const entries = listScheduleEntries(draft.job);
   const isCollapsible = entries.length > MAX_UNCOLLAPSED_ROW_COUNT;
   const visibleEntries =
-    isCollapsible && !isExpanded ? selectCurrentEntries(entries, COLLAPSED_ROW_COUNT) : entries;
+    isCollapsible && !isExpanded
+      ? selectEntriesFromDate(entries, referenceDate, COLLAPSED_ROW_COUNT)
+      : entries;
 
   /** A collapsed list could hide the new item. */
   function addItem(type: ScheduleType) {

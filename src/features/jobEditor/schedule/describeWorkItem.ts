@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import type { IsoDate } from '../../../domain/dates';
+import type { EventTiming } from '../../../domain/deviceEvent';
 import type { WorkItem } from '../../../domain/workItem';
 import type { Localization } from '../../../i18n/localization';
 
@@ -15,6 +16,6 @@ export function describeItemDates(
 }
 
 /** `2:00 PM – 6:00 PM`, `2:00 PM`, or an empty string */
-export function describeItemTimes({ startTime, endTime }: WorkItem, { formatTime }: Localization): string {
+export function describeItemTimes({ startTime, endTime }: EventTiming, { formatTime }: Localization): string {
   return compact([startTime, endTime]).map(formatTime).join(' – ');
 }

@@ -6,7 +6,13 @@ import { TextField } from '../../../ui/form/TextField';
 import { TimeField } from '../../../ui/form/TimeField';
 import { ListCard } from '../../../ui/ListCard';
 
-export function ItemDetailFields({ form }: { form: WorkItemForm }) {
+interface ItemDetailFieldsProps {
+  form: WorkItemForm;
+  /** The field that is ready for input when the panel opens. */
+  initialField: 'time' | 'location';
+}
+
+export function ItemDetailFields({ form, initialField }: ItemDetailFieldsProps) {
   const { t } = useLocalization();
   const { values, setFields } = form;
   return (
@@ -14,6 +20,7 @@ export function ItemDetailFields({ form }: { form: WorkItemForm }) {
       <TextField
         label={t('jobEditor.item.location')}
         placeholder={t('jobEditor.item.locationPlaceholder')}
+        autoFocus={initialField === 'location'}
         returnKeyType="done"
         value={values.location}
         error={form.locationError}
@@ -23,6 +30,7 @@ export function ItemDetailFields({ form }: { form: WorkItemForm }) {
         <TimeField
           label={t('jobEditor.item.startTime')}
           time={values.startTime}
+          isInitiallyOpen={initialField === 'time'}
           onChange={(startTime) => setFields({ startTime })}
           onClear={() => setFields({ startTime: null, endTime: null })}
         />

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
+import { createFakeDeviceCalendar } from '../../../../dev/fakes/deviceCalendar';
+import { buildDeviceEvent } from '../../../../dev/sampleData/buildDeviceEvent';
 import { buildJob } from '../../../../dev/sampleData/buildJob';
 import { renderJobEditor } from '../../../../dev/testing/renderJobEditor';
 
@@ -25,7 +28,6 @@ test('names holidays and busy days in the date picker', async () => {
 test('warns of overlapping times and still saves', async () => {
   const { pressControl, pressInSheet, listStoredJobs } = await openNewVisit();
   await pressInSheet('Time');
-  await pressInSheet('Start time, Not set');
   expect(screen.getByText('Overlaps “Lookbook”, 9:00 AM – 12:00 PM')).toBeOnTheScreen();
 
   await pressInSheet('Add on Feb 17');
@@ -34,10 +36,42 @@ test('warns of overlapping times and still saves', async () => {
   expect(listStoredJobs()[0].workItems).toMatchObject([{ typeId: 'visit', startTime: '10:00' }]);
 });
 
+describe('a device calendar event', () => {
+  function openNewVisitWithEvent() {
+    const events = [buildDeviceEvent({ startDate: '2027-02-18', startTime: '09:30', endTime: '10:30' })];
+    const deviceCalendar = createFakeDeviceCalendar({ permission: 'granted', events });
+    return openNewVisit({ services: { ...createFakeServices(), deviceCalendar } });
+  }
+
+  test('makes its day busy', async () => {
+    await openNewVisitWithEvent();
+
+    expect(await screen.findByRole('radio', { name: 'Thursday, February 18, 1 item' })).toBeOnTheScreen();
+  });
+
+  test('is named in the overlap warning', async () => {
+    const { pressInSheet } = await openNewVisitWithEvent();
+    await pressInSheet(/^Thursday, February 18/, 'radio');
+
+    await pressInSheet('Time');
+
+    expect(screen.getByText('Overlaps “Dentist”, 9:30 AM – 10:30 AM')).toBeOnTheScreen();
+  });
+});
+
+test('changes the type of an existing item', async () => {
+  const { pressControl, pressInSheet } = await renderJobEditor({ url: '/job/job-1', jobs: [lookbook] });
+  await pressControl(/^Deadline, Wed, Feb 17/);
+  await pressInSheet('Meeting', 'radio');
+
+  await pressInSheet('Done');
+
+  expect(screen.getByRole('button', { name: /^Meeting, Wed, Feb 17/ })).toBeOnTheScreen();
+});
+
 test('refuses an end time before the start', async () => {
   const { pressInSheet, fillField } = await openNewVisit();
   await pressInSheet('Time');
-  await pressInSheet('Start time, Not set');
   await pressInSheet('End time, Not set');
   await fillField('End time', '08:00');
 
@@ -115,6 +149,28 @@ describe('an occurrence', () => {
       '2027-03-11',
       '2027-03-18',
     ]);
+  });
+
+  test('changes its fee together with the following ones', async () => {
+    const { pressInSheet, fillField } = await openSecondClass();
+    await pressInSheet('Fee each time, ₩100,000');
+    await fillField('Fee each time', '120000');
+    await pressInSheet('This and following', 'radio');
+
+    await pressInSheet('Done');
+
+    expect(screen.getByLabelText('Net, ₩340,000')).toBeOnTheScreen();
+  });
+
+  test('refuses an empty fee', async () => {
+    const { pressInSheet, fillField } = await openSecondClass();
+    await pressInSheet('Fee each time, ₩100,000');
+    await fillField('Fee each time', '');
+    await pressInSheet('Back');
+
+    await pressInSheet('Done');
+
+    expect(screen.getByRole('alert', { name: 'Enter an amount.' })).toBeOnTheScreen();
   });
 
   test.each([

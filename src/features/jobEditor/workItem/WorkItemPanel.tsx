@@ -1,26 +1,25 @@
-import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 
 import { DayAgenda } from './DayAgenda';
 import { EndDatePanel } from './EndDatePanel';
+import { ItemDatePanel } from './ItemDatePanel';
 import { ItemDetailFields } from './ItemDetailFields';
-import { ItemOptionChips } from './ItemOptionChips';
-import { useWorkItemForm } from './useWorkItemForm';
+import type { OptionStep } from './ItemOptionChips';
+import { OccurrenceFeeField } from './OccurrenceFeeField';
+import { useWorkItemForm, type WorkItemForm } from './useWorkItemForm';
 import { SERIES_SCOPES } from '../../../domain/series';
-import { moveWorkItem, suggestItemDate, type WorkItem } from '../../../domain/workItem';
+import { DEFAULT_START_TIME, suggestItemDate, type WorkItem } from '../../../domain/workItem';
 import { useLocalization } from '../../../i18n/useLocalization';
 import { useStoreState } from '../../../store/useStore';
+import { FormActions } from '../../../ui/form/FormActions';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SheetPanel } from '../../../ui/sheet/SheetPanel';
-import { BusyDatePicker } from '../BusyDatePicker';
-import { PanelActions } from '../PanelActions';
-import { PanelHeaderButton } from '../PanelHeaderButton';
 import { RepeatPanel } from '../repeat/RepeatPanel';
 import { useSeriesForm } from '../repeat/useSeriesForm';
 import type { ItemPanelProps } from '../schedule/itemPanelProps';
-import { TypeChips } from '../schedule/TypeChips';
+import { useReferenceDate } from '../useReferenceDate';
 
-type ItemStep = 'date' | 'details' | 'endDate' | 'repeat';
+type ItemStep = 'date' | OptionStep | 'repeat';
 
 interface WorkItemPanelProps extends ItemPanelProps {
   /** The item to change. Without it, the panel adds one. */
@@ -37,19 +36,25 @@ export function WorkItemPanel({
 }: WorkItemPanelProps) {
   const { t, formatDate } = useLocalization();
   const { currentDate } = useStoreState();
+  const referenceDate = useReferenceDate();
   const { job } = draft;
   const form = useWorkItemForm(draft, item, {
     typeId,
-    date: date ?? suggestItemDate(job.workItems, currentDate),
+    date: date ?? suggestItemDate(job.workItems, referenceDate),
   });
   const seriesForm = useSeriesForm(draft, form.nextItem);
   const [step, setStep] = useState<ItemStep>('date');
   const { values } = form;
-  const isValid = !form.locationError && !form.timeError;
+  const invalidStep = findInvalidStep(form);
   const showDateStep = () => setStep('date');
 
+  function openStep(nextStep: ItemStep) {
+    if (nextStep === 'time' && values.startTime === null) form.setFields({ startTime: DEFAULT_START_TIME });
+    setStep(nextStep);
+  }
+
   function confirmItem() {
-    if (!isValid) return setStep('details');
+    if (invalidStep) return setStep(invalidStep);
     form.applyItem();
     onClose();
   }
@@ -69,13 +74,13 @@ export function WorkItemPanel({
           onChange={form.setScope}
         />
       )}
-      <PanelActions
-        confirmLabel={
+      <FormActions
+        saveLabel={
           item
             ? t('common.done')
             : t('jobEditor.item.add', { date: formatDate(values.startDate, currentDate) })
         }
-        onConfirm={confirmItem}
+        onSave={confirmItem}
         onDelete={item && (() => deleteItem(item))}
       />
     </>
@@ -86,42 +91,46 @@ export function WorkItemPanel({
       return <RepeatPanel job={job} form={seriesForm} onBack={showDateStep} onClose={onClose} />;
     case 'endDate':
       return <EndDatePanel job={job} form={form} onBack={showDateStep} />;
-    case 'details':
+    case 'fee':
       return (
-        <SheetPanel key={step} title={t('jobEditor.item.detailsTitle')} footer={footer} onBack={showDateStep}>
-          <ItemDetailFields form={form} />
+        <SheetPanel
+          key={step}
+          title={t('jobEditor.repeat.amounts.occurrence')}
+          footer={footer}
+          onBack={showDateStep}
+        >
+          <OccurrenceFeeField form={form} />
+        </SheetPanel>
+      );
+    case 'time':
+    case 'location':
+      return (
+        <SheetPanel
+          key="details"
+          title={t('jobEditor.item.detailsTitle')}
+          footer={footer}
+          onBack={showDateStep}
+        >
+          <ItemDetailFields form={form} initialField={step} />
           <DayAgenda job={job} item={values} />
         </SheetPanel>
       );
     case 'date':
       return (
-        <SheetPanel
-          key={step}
-          title={t('jobEditor.item.title')}
-          accessory={
-            values.seriesId === null && (
-              <PanelHeaderButton
-                label={t('jobEditor.repeat.title')}
-                icon={Repeat}
-                onPress={() => setStep(isValid ? 'repeat' : 'details')}
-              />
-            )
-          }
+        <ItemDatePanel
+          job={job}
+          form={form}
+          isNewItem={!item}
           footer={footer}
-        >
-          <TypeChips
-            typeId={values.typeId}
-            onChange={(id) => form.setFields({ typeId: id })}
-            onChangeKind={onChangeKind}
-          />
-          <BusyDatePicker
-            job={job}
-            selectedDate={values.startDate}
-            onSelect={(startDate) => form.setFields(moveWorkItem(values, startDate))}
-          />
-          <ItemOptionChips item={values} onOpenStep={setStep} />
-          <DayAgenda job={job} item={values} />
-        </SheetPanel>
+          onOpenStep={openStep}
+          onChangeKind={onChangeKind}
+        />
       );
   }
+}
+
+function findInvalidStep({ timeError, locationError, feeError }: WorkItemForm): ItemStep | null {
+  if (timeError) return 'time';
+  if (locationError) return 'location';
+  return feeError ? 'fee' : null;
 }

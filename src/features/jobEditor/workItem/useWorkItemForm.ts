@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
+import { validateAmount } from '../../../domain/amount';
 import type { IsoDate } from '../../../domain/dates';
 import { getJobFee, upsertWorkItem } from '../../../domain/job';
+import { formatAmountText } from '../../../domain/jobDraft';
 import { changeWorkItems, listItemsInScope, removeWorkItems, type SeriesScope } from '../../../domain/series';
 import { lowerSettlements } from '../../../domain/settlements';
 import { createWorkItem, hasValidTimes, locationSchema, type WorkItem } from '../../../domain/workItem';
@@ -23,8 +25,14 @@ export function useWorkItemForm(
     () => item ?? createWorkItem(generateId(), defaults.typeId, defaults.date),
   );
   const [scope, setScope] = useState<SeriesScope>('single');
+  const [feeText, setFeeText] = useState(formatAmountText(values.occurrenceAmount ?? 0));
+  const fee = values.occurrenceAmount === null ? null : validateAmount(feeText);
   const location = locationSchema.safeParse(values.location);
-  const nextItem = { ...values, location: location.data ?? '' };
+  const nextItem = {
+    ...values,
+    location: location.data ?? '',
+    occurrenceAmount: fee?.amount ?? values.occurrenceAmount,
+  };
 
   function applyItem() {
     draft.changeJob((job) =>
@@ -53,12 +61,15 @@ export function useWorkItemForm(
   return {
     /** As typed. */
     values,
-    /** `values` with the location trimmed and normalised. */
+    /** `values` with the location trimmed and normalised, and the amount of `feeText`. */
     nextItem,
     scope,
     hasFollowingItems: item !== undefined && listItemsInScope(draft.job, item, 'following').length > 1,
     locationError: location.error?.issues[0]?.message,
     timeError: hasValidTimes(values) ? null : t('jobEditor.item.endBeforeStart'),
+    feeText,
+    feeError: fee?.amount === 0 ? 'amountRequired' : fee?.error,
+    setFeeText,
     setFields: (fields: Partial<WorkItem>) => setValues((currentValues) => ({ ...currentValues, ...fields })),
     setScope,
     applyItem,
