@@ -23,13 +23,15 @@ interface PlacementOutlineProps {
 /** Tints the floor cells or the part of the wall that `placedProp` covers. */
 export function PlacementOutline({ placedProp, status, scale }: PlacementOutlineProps) {
   const corners = isWallItem(placedProp.propId) ? listWallCorners(placedProp) : listFloorCorners(placedProp);
+  // A tint is drawn over a selected rug or wall item, and would change its colours.
+  const isTinted = status !== 'selected' || getSurface(placedProp) === 'floor';
   return (
     <RoomSvg scale={scale}>
       <Polygon
         testID={`placement-${status}`}
         points={corners.map(({ x, y }) => `${x},${y}`).join(' ')}
         fill={OUTLINE_COLORS[status]}
-        fillOpacity={0.35}
+        fillOpacity={isTinted ? 0.35 : 0}
         stroke={OUTLINE_COLORS[status]}
         strokeWidth={1.5}
         strokeLinejoin="round"

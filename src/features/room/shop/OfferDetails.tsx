@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { describeOffer } from './describeOffer';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { PriceTag } from './PriceTag';
 import { useOffer } from './useOffer';
 import type { RoomProp } from '../../../domain/room/propCatalog';
@@ -19,8 +20,8 @@ import { PANEL_FOOTER_HEIGHT, PanelFooter } from '../PanelFooter';
 import { getPropSprite } from '../sprites/sprites';
 import { SpriteThumbnail } from '../SpriteThumbnail';
 
-const PICTURE_WIDTH = 132;
-const PICTURE_PADDING = 10;
+const PICTURE_WIDTH = 116;
+const PICTURE_PADDING = 8;
 const CARD_MARGIN_TOP = 6;
 const CARD_PADDING = 5;
 
@@ -63,7 +64,7 @@ export function OfferDetails({ prop, height, onPurchase, onArrange, onClose }: O
             role="heading"
             variant="subheading"
             weight="bold"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.name}
           >
@@ -89,12 +90,14 @@ export function OfferDetails({ prop, height, onPurchase, onArrange, onClose }: O
         </View>
       </Card>
       <PanelFooter>
-        <Button
-          label={actionLabel}
-          variant={offer.kind === 'available' ? 'primary' : 'secondary'}
-          isDisabled={offer.kind === 'notOnSale'}
-          onPress={handleAction}
-        />
+        <DoubleTapGuard>
+          <Button
+            label={actionLabel}
+            variant={offer.kind === 'available' ? 'primary' : 'secondary'}
+            isDisabled={offer.kind === 'notOnSale'}
+            onPress={handleAction}
+          />
+        </DoubleTapGuard>
       </PanelFooter>
     </View>
   );

@@ -24,10 +24,16 @@ async function renderShop(deviceOptions?: FakeDeviceOptions) {
   };
 }
 
+async function openPreview(tileName: string): Promise<void> {
+  await pressButtons(tileName);
+  await act(() => jest.advanceTimersByTime(350));
+}
+
 test('charges nothing for a preview', async () => {
   await renderShop();
 
-  await pressButtons('Lucky pouch, 20 jelly', 'Back to the shop');
+  await openPreview('Lucky pouch, 20 jelly');
+  await pressButtons('Back to the shop');
 
   expect(screen.getByRole('button', { name: /^50 jelly/ })).toBeOnTheScreen();
 });
@@ -35,7 +41,7 @@ test('charges nothing for a preview', async () => {
 if (Platform.OS === 'android') {
   test('Android Back closes a preview and stays in the room', async () => {
     await renderShop();
-    await pressButtons('Lucky pouch, 20 jelly');
+    await openPreview('Lucky pouch, 20 jelly');
 
     await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 
@@ -47,7 +53,8 @@ test('buys a prop from a category', async () => {
   const { user } = await renderShop();
 
   await user.press(await screen.findByRole('radio', { name: 'Furniture' }));
-  await pressButtons('Floor lamp, 25 jelly', 'Buy for 25 jelly', 'Back to the shop');
+  await openPreview('Floor lamp, 25 jelly');
+  await pressButtons('Buy for 25 jelly', 'Back to the shop');
 
   expect(screen.getByRole('button', { name: 'Floor lamp, Owned' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^25 jelly/ })).toBeOnTheScreen();
@@ -55,24 +62,32 @@ test('buys a prop from a category', async () => {
 
 test('charges once for a double tap', async () => {
   await renderShop();
-  await pressButtons('Lucky pouch, 20 jelly');
+  await openPreview('Lucky pouch, 20 jelly');
 
   await pressTwiceBeforeRender(screen.getByRole('button', { name: 'Buy for 20 jelly' }));
 
   expect(screen.getByRole('button', { name: /^30 jelly/ })).toBeOnTheScreen();
 });
 
+test('ignores a press on Buy straight after the press on the tile', async () => {
+  await renderShop();
+
+  await pressButtons('Lucky pouch, 20 jelly', 'Buy for 20 jelly');
+
+  expect(screen.getByRole('button', { name: /^50 jelly/ })).toBeOnTheScreen();
+});
+
 test('says how much jelly is missing', async () => {
   await renderShop();
 
-  await pressButtons('Folding screen, 90 jelly');
+  await openPreview('Folding screen, 90 jelly');
 
   expect(screen.getByText('You need 40 more jelly.')).toBeOnTheScreen();
 });
 
 test('keeps the jelly when the purchase cannot be saved', async () => {
   const { services } = await renderShop();
-  await pressButtons('Lucky pouch, 20 jelly');
+  await openPreview('Lucky pouch, 20 jelly');
   failCommits(services.sqlite);
 
   await pressButtons('Buy for 20 jelly');
@@ -100,7 +115,8 @@ test('opens the next sale at Korean midnight', async () => {
 
 test('acceptance check 10: an owned seasonal prop is still placeable after its sale', async () => {
   const { advanceClock } = await renderShop(LAST_SEOLLAL_MINUTE);
-  await pressButtons('Lucky pouch, 20 jelly', 'Buy for 20 jelly', 'Arrange it', 'Put away');
+  await openPreview('Lucky pouch, 20 jelly');
+  await pressButtons('Buy for 20 jelly', 'Arrange it', 'Put away');
 
   await advanceClock('2027-02-28T07:00');
   await pressButtons('Lucky pouch, in storage');
@@ -110,7 +126,7 @@ test('acceptance check 10: an owned seasonal prop is still placeable after its s
 
 test('acceptance check 10: an unowned seasonal prop is not purchasable after its sale', async () => {
   const { advanceClock } = await renderShop(LAST_SEOLLAL_MINUTE);
-  await pressButtons('Shield kite, 30 jelly');
+  await openPreview('Shield kite, 30 jelly');
 
   await advanceClock('2027-02-28T07:00');
 
