@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit';
 import { failCommits } from '../../../dev/fakes/sqlite';
 import { listFilePaths } from '../../../dev/testing/attachmentFixtures';
 import {
+  createDevice,
   createSourceDevice,
   createTargetDevice,
   exportArchive,
@@ -136,6 +137,15 @@ describe('import', () => {
 
     expect(listJobIds()).toEqual(['old-1', 'old-2']);
     expect(screen.queryByRole('button', { name: 'Undo the import' })).toBeNull();
+  });
+
+  test('says that undoing on a new install leaves no job', async () => {
+    const { pickBackup } = await renderBackupScreen(await createDevice());
+
+    await pickBackup();
+    await pressButtons('Replace my data');
+
+    expect(await screen.findByText('Back to Feb 17, when you had no jobs')).toBeOnTheScreen();
   });
 
   test('gives the reason for refusing a file', async () => {

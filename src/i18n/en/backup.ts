@@ -45,6 +45,7 @@ export const backup = {
   },
   undo: {
     action: 'Undo the import',
+    hint_zero: 'Back to {{date}}, when you had no jobs',
     hint_one: 'Back to the {{count}} job you had on {{date}}',
     hint_other: 'Back to the {{count}} jobs you had on {{date}}',
     question: 'Go back to before the import?',

@@ -42,6 +42,7 @@ export const backup: typeof english = {
   },
   undo: {
     action: '가져오기 전으로 되돌리기',
+    hint_zero: '작업이 없던 {{date}} 상태로 돌아가요',
     hint_one: '{{date}}에 있던 작업 {{count}}개로 돌아가요',
     hint_other: '{{date}}에 있던 작업 {{count}}개로 돌아가요',
     question: '가져오기 전으로 되돌릴까요?',
