@@ -33,7 +33,10 @@ function listStalePaths(): string[] {
   const imagePaths = Object.entries(groupSprites(models)).flatMap(([groupName, group]) =>
     listStaleImagePaths(groupName, group),
   );
-  const isPixelDataCurrent = isEqual(JSON.parse(readFileSync(PIXEL_DATA_PATH, 'utf8')), createPixelData(models));
+  const isPixelDataCurrent = isEqual(
+    JSON.parse(readFileSync(PIXEL_DATA_PATH, 'utf8')),
+    createPixelData(models),
+  );
   return isPixelDataCurrent ? imagePaths : [...imagePaths, PIXEL_DATA_PATH];
 }
 
