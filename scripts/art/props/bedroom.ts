@@ -3,46 +3,49 @@ import { createLegs, createSpheres } from './sharedParts';
 import type { Model } from '../rendering/model';
 import { createCutout, cycleColors } from '../rendering/paints';
 import {
-  box,
-  cylinder,
-  difference,
-  disc,
-  ellipsoid,
+  createBox,
+  createCylinder,
+  createDisc,
+  createEllipsoid,
+  createRod,
+  createRoundedBox,
   repeatShape,
-  rod,
-  roundedBox,
-  union,
+  subtractShape,
+  uniteShapes,
 } from '../rendering/shapes';
 
 export const bed: Model = {
   legs: [createLegs([3, 0, 0], [26, 32, 2]), 'darkWood'],
-  frame: [box([3, 0, 2], [26, 32, 3]), 'wood'],
-  headboard: [union(box([3, 0, 5], [26, 2, 11]), disc([3, 0, 10], [26, 2, 12])), 'wood'],
-  mattress: [box([4, 2, 5], [24, 29, 4]), 'cream'],
-  pillows: [repeatShape(roundedBox([5, 3, 9], [10, 7, 3.5]), 2, [12, 0, 0]), 'butter'],
+  frame: [createBox([3, 0, 2], [26, 32, 3]), 'wood'],
+  headboard: [uniteShapes(createBox([3, 0, 5], [26, 2, 11]), createDisc([3, 0, 10], [26, 2, 12])), 'wood'],
+  mattress: [createBox([4, 2, 5], [24, 29, 4]), 'cream'],
+  pillows: [repeatShape(createRoundedBox([5, 3, 9], [10, 7, 3.5]), 2, [12, 0, 0]), 'butter'],
   duvet: [
-    box([3, 14, 5], [26, 18, 5]),
+    createBox([3, 14, 5], [26, 18, 5]),
     ([x, y]) => cycleColors(x / 4 + Math.floor((y + 1) / 4), ['sky', 'ice']),
   ],
-  duvetFold: [box([3, 12, 5], [26, 4, 6]), 'white'],
+  duvetFold: [createBox([3, 12, 5], [26, 4, 6]), 'white'],
 };
 
 export const dresser: Model = {
   legs: [createLegs([1, 1, 0], [14, 10, 2]), 'darkWood'],
-  cabinet: [box([1, 1, 2], [14, 10, 16]), 'cream'],
-  drawers: [repeatShape(box([2, 10, 3], [12, 1, 4]), 3, [0, 0, 5]), 'mint'],
-  handles: [repeatShape(box([7, 10, 5], [2, 1, 1]), 3, [0, 0, 5]), 'cocoa'],
-  top: [box([0, 0, 18], [16, 11, 1]), 'wood'],
-  vase: [ellipsoid([5.5, 3, 19], [5, 5, 6]), 'white'],
-  stems: [union(rod([8, 5.5, 24], [5, 5.5, 29], 0.5), rod([8, 5.5, 24], [11, 5.5, 30], 0.5)), 'leaf'],
+  cabinet: [createBox([1, 1, 2], [14, 10, 16]), 'cream'],
+  drawers: [repeatShape(createBox([2, 10, 3], [12, 1, 4]), 3, [0, 0, 5]), 'mint'],
+  handles: [repeatShape(createBox([7, 10, 5], [2, 1, 1]), 3, [0, 0, 5]), 'cocoa'],
+  top: [createBox([0, 0, 18], [16, 11, 1]), 'wood'],
+  vase: [createEllipsoid([5.5, 3, 19], [5, 5, 6]), 'white'],
+  stems: [
+    uniteShapes(createRod([8, 5.5, 24], [5, 5.5, 29], 0.5), createRod([8, 5.5, 24], [11, 5.5, 30], 0.5)),
+    'leaf',
+  ],
   tulips: [createSpheres(1.7, [5, 5.5, 30], [11, 5.5, 31]), 'coral'],
 };
 
 export const mirror: Model = {
-  feet: [repeatShape(box([2, 4, 0], [2, 8, 2]), 2, [10, 0, 0]), 'darkWood'],
-  frame: [union(box([2, 7, 2], [12, 2, 25]), disc([2, 7, 21], [12, 2, 12])), 'wood'],
+  feet: [repeatShape(createBox([2, 4, 0], [2, 8, 2]), 2, [10, 0, 0]), 'darkWood'],
+  frame: [uniteShapes(createBox([2, 7, 2], [12, 2, 25]), createDisc([2, 7, 21], [12, 2, 12])), 'wood'],
   glass: [
-    union(box([3, 7, 4], [10, 2, 23]), disc([3, 7, 22], [10, 2, 10])),
+    uniteShapes(createBox([3, 7, 4], [10, 2, 23]), createDisc([3, 7, 22], [10, 2, 10])),
     ([x, , z]) =>
       cycleColors((z - x) / 2, ['ice', 'ice', 'ice', 'ice', 'ice', 'white', 'ice', 'white', 'white', 'ice']),
     'unlit',
@@ -70,12 +73,12 @@ const FRIDGE_MAGNETS = parseGrid(
 
 export const fridge: Model = {
   legs: [createLegs([2, 2, 0], [12, 10, 1]), 'slate'],
-  cabinet: [box([1, 1, 1], [14, 11, 29]), 'butter'],
-  doors: [box([1, 12, 2], [14, 2, 28]), 'yellow'],
-  doorGap: [box([1, 12, 19], [14, 2, 1]), 'cocoa'],
-  handles: [repeatShape(box([3, 14, 13], [1, 1, 4]), 2, [0, 0, 9]), 'white'],
+  cabinet: [createBox([1, 1, 1], [14, 11, 29]), 'butter'],
+  doors: [createBox([1, 12, 2], [14, 2, 28]), 'yellow'],
+  doorGap: [createBox([1, 12, 19], [14, 2, 1]), 'cocoa'],
+  handles: [repeatShape(createBox([3, 14, 13], [1, 1, 4]), 2, [0, 0, 9]), 'white'],
   magnets: createCutout([8, 14, 14], FRIDGE_MAGNETS),
-  coolingCoils: [repeatShape(box([3, 1, 5], [10, 1, 1]), 6, [0, 0, 3]), 'steel'],
+  coolingCoils: [repeatShape(createBox([3, 1, 5], [10, 1, 1]), 6, [0, 0, 3]), 'steel'],
 };
 
 const T_SHIRT = parseGrid(
@@ -138,10 +141,10 @@ const TROUSERS = parseGrid(
 );
 
 export const clothesRack: Model = {
-  shelf: [box([0, 4, 0], [32, 8, 2]), 'wood'],
-  rail: [difference(box([0, 7, 2], [32, 1, 28]), box([1, 6, 0], [30, 3, 29])), 'wood'],
+  shelf: [createBox([0, 4, 0], [32, 8, 2]), 'wood'],
+  rail: [subtractShape(createBox([0, 7, 2], [32, 1, 28]), createBox([1, 6, 0], [30, 3, 29])), 'wood'],
   tShirt: createCutout([2, 8, 17], T_SHIRT),
   dress: createCutout([13, 8, 13], DRESS),
   trousers: createCutout([24, 8, 16], TROUSERS),
-  hatBox: [cylinder([5, 5, 2], [7, 6, 4]), 'lilac'],
+  hatBox: [createCylinder([5, 5, 2], [7, 6, 4]), 'lilac'],
 };

@@ -2,13 +2,25 @@ import { parseGrid } from '../pixelGrid';
 import { createSpheres, createWindow } from './sharedParts';
 import type { Model, Shape } from '../rendering/model';
 import { cycleColors } from '../rendering/paints';
-import { box, cylinder, difference, ring, rod, sphere, union } from '../rendering/shapes';
+import {
+  createBox,
+  createCylinder,
+  createRing,
+  createRod,
+  createSphere,
+  subtractShape,
+  uniteShapes,
+} from '../rendering/shapes';
 
 export const blossomTree: Model = {
-  grass: [cylinder([2, 2, 0], [12, 12, 2]), 'lime'],
+  grass: [createCylinder([2, 2, 0], [12, 12, 2]), 'lime'],
   fallenPetals: [createSpheres(0.8, [5, 11, 2], [12, 8, 2], [10, 12, 2], [6, 4, 2]), 'blush', 'unlit'],
   trunk: [
-    union(rod([8, 8, 2], [7, 8, 15], 1.5), rod([7, 8, 12], [2, 8, 25], 1), rod([7, 8, 13], [14, 8, 26], 1)),
+    uniteShapes(
+      createRod([8, 8, 2], [7, 8, 15], 1.5),
+      createRod([7, 8, 12], [2, 8, 25], 1),
+      createRod([7, 8, 13], [14, 8, 26], 1),
+    ),
     'cocoa',
   ],
   lowerCrown: [
@@ -39,35 +51,41 @@ export const blossomTree: Model = {
 
 export const picnicBasket: Model = {
   blanket: [
-    box([0, 0, 0], [16, 16, 0.5]),
+    createBox([0, 0, 0], [16, 16, 0.5]),
     ([x, y]) => cycleColors(x / 2 + Math.floor(y / 2), ['pink', 'white']),
   ],
   basket: [
-    box([2, 4, 0.5], [12, 8, 6.5]),
+    createBox([2, 4, 0.5], [12, 8, 6.5]),
     ([x, y, z]) => cycleColors((x + y) / 2 + Math.floor(z / 2), ['wood', 'darkWood']),
   ],
-  lining: [box([2, 4, 7], [12, 8, 1]), 'cream'],
-  handle: [difference(ring([2, 7.5, 0], [12, 1, 18], 1.2), box([0, 6, -1], [16, 4, 9])), 'wood'],
-  apple: [sphere([10.5, 10, 9], 2), 'red'],
-  pear: [sphere([5.5, 10, 9], 1.8), 'lime'],
+  lining: [createBox([2, 4, 7], [12, 8, 1]), 'cream'],
+  handle: [
+    subtractShape(createRing([2, 7.5, 0], [12, 1, 18], 1.2), createBox([0, 6, -1], [16, 4, 9])),
+    'wood',
+  ],
+  apple: [createSphere([10.5, 10, 9], 2), 'red'],
+  pear: [createSphere([5.5, 10, 9], 1.8), 'lime'],
 };
 
 /** Returns a notched petal that points away from the centre of a rug of 2 × 2 cells. */
 function createPetal(angle: number): Shape {
   const createCircle = (distance: number, radius: number, height: number) =>
-    cylinder(
+    createCylinder(
       [16 + distance * Math.cos(angle) - radius, 16 + distance * Math.sin(angle) - radius, -1],
       [2 * radius, 2 * radius, height],
     );
-  return difference(union(createCircle(10.5, 5.2, 1), createCircle(4, 4, 1)), createCircle(16, 1.8, 2));
+  return subtractShape(
+    uniteShapes(createCircle(10.5, 5.2, 1), createCircle(4, 4, 1)),
+    createCircle(16, 1.8, 2),
+  );
 }
 
 export const blossomRug: Model = {
   petals: [
-    union(...[0, 1, 2, 3, 4].map((index) => createPetal(Math.PI * (1.25 + 0.4 * index)))),
+    uniteShapes(...[0, 1, 2, 3, 4].map((index) => createPetal(Math.PI * (1.25 + 0.4 * index)))),
     ([x, y]) => (Math.hypot(x - 16, y - 16) < 7 ? 'blush' : 'pink'),
   ],
-  center: [cylinder([13, 13, -1], [6, 6, 1]), 'yellow'],
+  center: [createCylinder([13, 13, -1], [6, 6, 1]), 'yellow'],
 };
 
 const BLOSSOM_VIEW = parseGrid(

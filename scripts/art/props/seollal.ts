@@ -1,7 +1,7 @@
 import { parseGrid } from '../pixelGrid';
 import type { Model, Shape } from '../rendering/model';
 import { createCutout, cycleColors, paintBillboard, paintDecal } from '../rendering/paints';
-import { box, cone, cylinder, ellipsoid, repeatShape } from '../rendering/shapes';
+import { createBox, createCone, createCylinder, createEllipsoid, repeatShape } from '../rendering/shapes';
 
 const KNOT_AND_TASSELS = parseGrid(
   { y: 'yellow' },
@@ -18,13 +18,13 @@ const KNOT_AND_TASSELS = parseGrid(
 );
 
 export const luckyPouch: Model = {
-  pouch: [ellipsoid([1, 3, 0], [14, 10, 13]), paintBillboard('red', [8, 10, 8], KNOT_AND_TASSELS)],
-  cord: [cylinder([5, 5.5, 12], [6, 5, 2]), 'yellow'],
+  pouch: [createEllipsoid([1, 3, 0], [14, 10, 13]), paintBillboard('red', [8, 10, 8], KNOT_AND_TASSELS)],
+  cord: [createCylinder([5, 5.5, 12], [6, 5, 2]), 'yellow'],
   pleats: [
-    cone([3.5, 3.5, 14], [9, 9, 7], 0.5, 1),
+    createCone([3.5, 3.5, 14], [9, 9, 7], 0.5, 1),
     ([x, y]) => cycleColors(Math.atan2(y - 8, x - 8) * (6 / Math.PI), ['blue', 'white', 'pink', 'leaf']),
   ],
-  lining: [cylinder([4.3, 4.3, 20], [7.4, 7.4, 1]), 'rose'],
+  lining: [createCylinder([4.3, 4.3, 20], [7.4, 7.4, 1]), 'rose'],
 };
 
 const KITE = parseGrid(
@@ -101,11 +101,11 @@ function foldPanels({ min, max: [right, front, top], getDistance }: Shape): Shap
 }
 
 export const foldingScreen: Model = {
-  frame: [foldPanels(box([0, 4, 0], [32, 1, 28])), 'cocoa'],
+  frame: [foldPanels(createBox([0, 4, 0], [32, 1, 28])), 'cocoa'],
   painting: [
-    foldPanels(box([2, 4, 7], [28, 1, 19])),
+    foldPanels(createBox([2, 4, 7], [28, 1, 19])),
     paintDecal('navy', [2, 0, 7], SUN_MOON_AND_PEAKS),
     'unlit',
   ],
-  silkPanels: [foldPanels(repeatShape(box([1, 4, 1], [6, 1, 5]), 4, [PANEL_WIDTH, 0, 0])), 'coral'],
+  silkPanels: [foldPanels(repeatShape(createBox([1, 4, 1], [6, 1, 5]), 4, [PANEL_WIDTH, 0, 0])), 'coral'],
 };

@@ -2,7 +2,7 @@ import { parseGrid } from '../pixelGrid';
 import { createSpheres } from './sharedParts';
 import type { Model } from '../rendering/model';
 import { createCutout, paintStripes } from '../rendering/paints';
-import { box, cylinder, ellipsoid, repeatShape } from '../rendering/shapes';
+import { createBox, createCylinder, createEllipsoid, repeatShape } from '../rendering/shapes';
 
 const LANDSCAPE = parseGrid(
   { w: 'cream', '.': 'ice', r: 'coral', g: 'leaf', G: 'pine' },
@@ -22,7 +22,7 @@ const LANDSCAPE = parseGrid(
 );
 
 export const frame: Model = {
-  frame: [box([1, 0, 39], [14, 1, 13]), 'darkWood'],
+  frame: [createBox([1, 0, 39], [14, 1, 13]), 'darkWood'],
   picture: createCutout([2, 1, 40], LANDSCAPE),
 };
 
@@ -92,17 +92,17 @@ const PINNED_NOTES = parseGrid(
 );
 
 export const corkBoard: Model = {
-  frame: [box([3, 0, 37], [26, 1, 15]), 'darkWood'],
+  frame: [createBox([3, 0, 37], [26, 1, 15]), 'darkWood'],
   notes: createCutout([4, 1, 38], PINNED_NOTES),
 };
 
 export const wallShelf: Model = {
-  brackets: [repeatShape(box([6, 0, 39], [1, 3, 3]), 2, [19, 0, 0]), 'darkWood'],
-  board: [box([2, 0, 42], [28, 6, 1]), 'wood'],
-  books: [box([4, 0, 43], [8, 4, 8]), paintStripes('x', 2, ['coral', 'cream', 'blue', 'yellow'])],
-  candle: [cylinder([15.5, 1.5, 43], [3, 3, 4]), 'lilac'],
-  flame: [ellipsoid([16, 2, 47], [2, 2, 3]), 'yellow', 'unlit'],
-  pot: [cylinder([22, 0.5, 43], [5, 5, 4]), 'white'],
+  brackets: [repeatShape(createBox([6, 0, 39], [1, 3, 3]), 2, [19, 0, 0]), 'darkWood'],
+  board: [createBox([2, 0, 42], [28, 6, 1]), 'wood'],
+  books: [createBox([4, 0, 43], [8, 4, 8]), paintStripes('x', 2, ['coral', 'cream', 'blue', 'yellow'])],
+  candle: [createCylinder([15.5, 1.5, 43], [3, 3, 4]), 'lilac'],
+  flame: [createEllipsoid([16, 2, 47], [2, 2, 3]), 'yellow', 'unlit'],
+  pot: [createCylinder([22, 0.5, 43], [5, 5, 4]), 'white'],
   foliage: [createSpheres(2.3, [23, 3, 49], [26, 3, 49.5]), 'leaf'],
   vine: [createSpheres(1.3, [27, 6, 46], [28, 7, 43.5], [27, 7, 41], [28, 7, 38.5]), 'leaf'],
 };
@@ -129,6 +129,6 @@ const NEON_LETTERS = parseGrid(
 );
 
 export const neonSign: Model = {
-  glow: [box([1, 0, 40], [29, 1, 16]), 'lilac', 'unlit'],
+  glow: [createBox([1, 0, 40], [29, 1, 16]), 'lilac', 'unlit'],
   tubes: createCutout([2, 1, 41], NEON_LETTERS),
 };

@@ -1,7 +1,7 @@
 import type { ColorName } from '../palette';
 import { getGridColor, type PixelGrid } from '../pixelGrid';
 import { createVector, type Paint, type Part, type Vector } from './model';
-import { box } from './shapes';
+import { createBox } from './shapes';
 
 type Colors = [ColorName, ...ColorName[]];
 
@@ -41,7 +41,7 @@ export function paintBillboard(baseColor: ColorName, center: Vector, grid: Pixel
 /** Returns the opaque pixels of `grid` as a thin, unlit sheet that faces the front. */
 export function createCutout(corner: Vector, grid: PixelGrid): Part {
   const [left, , bottom] = corner;
-  const sheet = box(corner, [grid.width, 0.25, grid.height]);
+  const sheet = createBox(corner, [grid.width, 0.25, grid.height]);
   const getColor = ([x, , z]: Vector) => getGridColor(grid, x - left, bottom + grid.height - z);
   const getDistance = (point: Vector) => (getColor(point) ? sheet.getDistance(point) : 1);
   return [{ ...sheet, getDistance }, paintDecal('outline', corner, grid), 'unlit'];

@@ -2,11 +2,11 @@ import { PALETTE } from '../palette';
 import { getPixel } from '../raster';
 import type { Model } from './model';
 import { renderModel } from './renderModel';
-import { box } from './shapes';
+import { createBox } from './shapes';
 
 const ONE_CELL = { width: 1, depth: 1 };
-const CUBE: Model = { cube: [box([0, 0, 0], [16, 16, 16]), 'white'] };
-const CUBE_WITH_RED_FRONT: Model = { ...CUBE, front: [box([1, 15, 1], [14, 1, 14]), 'red', 'unlit'] };
+const CUBE: Model = { cube: [createBox([0, 0, 0], [16, 16, 16]), 'white'] };
+const CUBE_WITH_RED_FRONT: Model = { ...CUBE, front: [createBox([1, 15, 1], [14, 1, 14]), 'red', 'unlit'] };
 
 test('draws a one-cell model as wide as a cell, centred on its anchor', () => {
   expect(renderModel(CUBE, ONE_CELL, 0)).toMatchObject({ width: 32, offsetX: -16 });

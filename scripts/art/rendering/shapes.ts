@@ -1,4 +1,4 @@
-// Constructive solid geometry. Primitives are nouns, as in OpenSCAD, so that a model reads as a parts list.
+// Constructive solid geometry.
 import { clamp, sum } from 'es-toolkit';
 
 import { createVector, type Shape, type Vector } from './model';
@@ -13,44 +13,44 @@ function fitShape(min: Vector, size: Vector, getUnitDistance: (point: Vector) =>
   };
 }
 
-export function box(corner: Vector, size: Vector): Shape {
+export function createBox(corner: Vector, size: Vector): Shape {
   return fitShape(corner, size, ([x, y, z]) => Math.max(Math.abs(x), Math.abs(y), Math.abs(z)) - 1);
 }
 
-export function roundedBox(corner: Vector, size: Vector): Shape {
+export function createRoundedBox(corner: Vector, size: Vector): Shape {
   return fitShape(corner, size, ([x, y, z]) => (x ** 6 + y ** 6 + z ** 6) ** (1 / 6) - 1);
 }
 
-export function ellipsoid(corner: Vector, size: Vector): Shape {
+export function createEllipsoid(corner: Vector, size: Vector): Shape {
   return fitShape(corner, size, (point) => Math.hypot(...point) - 1);
 }
 
-export function sphere(center: Vector, radius: number): Shape {
-  return ellipsoid(
+export function createSphere(center: Vector, radius: number): Shape {
+  return createEllipsoid(
     createVector((axis) => center[axis] - radius),
     createVector(() => 2 * radius),
   );
 }
 
 /** Stands upright. `bottomScale` and `topScale` are the diameters of its ends as fractions of `size`. */
-export function cone(corner: Vector, size: Vector, bottomScale: number, topScale: number): Shape {
+export function createCone(corner: Vector, size: Vector, bottomScale: number, topScale: number): Shape {
   return fitShape(corner, size, ([x, y, z]) => {
     const radius = bottomScale + ((topScale - bottomScale) * (z + 1)) / 2;
     return Math.max(Math.hypot(x, y) - radius, Math.abs(z) - 1);
   });
 }
 
-export function cylinder(corner: Vector, size: Vector): Shape {
-  return cone(corner, size, 1, 1);
+export function createCylinder(corner: Vector, size: Vector): Shape {
+  return createCone(corner, size, 1, 1);
 }
 
 /** A cylinder whose round face points to the front. */
-export function disc(corner: Vector, size: Vector): Shape {
+export function createDisc(corner: Vector, size: Vector): Shape {
   return fitShape(corner, size, ([x, y, z]) => Math.max(Math.hypot(x, z), Math.abs(y)) - 1);
 }
 
 /** The default `radius` draws a line about one pixel wide. */
-export function rod(start: Vector, end: Vector, radius = 0.6): Shape {
+export function createRod(start: Vector, end: Vector, radius = 0.6): Shape {
   const direction = createVector((axis) => end[axis] - start[axis]);
   const squaredLength = Math.hypot(...direction) ** 2;
   return {
@@ -68,7 +68,7 @@ export function rod(start: Vector, end: Vector, radius = 0.6): Shape {
   };
 }
 
-export function union(...shapes: Shape[]): Shape {
+export function uniteShapes(...shapes: Shape[]): Shape {
   return {
     min: createVector((axis) => Math.min(...shapes.map(({ min }) => min[axis]))),
     max: createVector((axis) => Math.max(...shapes.map(({ max }) => max[axis]))),
@@ -76,7 +76,7 @@ export function union(...shapes: Shape[]): Shape {
   };
 }
 
-export function difference(shape: Shape, hole: Shape): Shape {
+export function subtractShape(shape: Shape, hole: Shape): Shape {
   return { ...shape, getDistance: (point) => Math.max(shape.getDistance(point), -hole.getDistance(point)) };
 }
 
@@ -89,16 +89,16 @@ export function repeatShape(shape: Shape, count: number, step: Vector): Shape {
     max: movePoint(shape.max, index),
     getDistance: (point: Vector) => shape.getDistance(movePoint(point, -index)),
   }));
-  return union(...copies);
+  return uniteShapes(...copies);
 }
 
-/** A `disc` with a hole, which leaves a rim `rimWidth` voxels wide. */
-export function ring([x, y, z]: Vector, [width, depth, height]: Vector, rimWidth: number): Shape {
-  const hole = disc(
+/** A disc with a hole, which leaves a rim `rimWidth` voxels wide. */
+export function createRing([x, y, z]: Vector, [width, depth, height]: Vector, rimWidth: number): Shape {
+  const hole = createDisc(
     [x + rimWidth, y - 1, z + rimWidth],
     [width - 2 * rimWidth, depth + 2, height - 2 * rimWidth],
   );
-  return difference(disc([x, y, z], [width, depth, height]), hole);
+  return subtractShape(createDisc([x, y, z], [width, depth, height]), hole);
 }
 
 /** Shears `shape` so that its top is `distance` voxels further back than its bottom. */
