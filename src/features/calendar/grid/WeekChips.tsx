@@ -38,7 +38,11 @@ export function WeekChips({ week, fontScale, entryText }: WeekChipsProps) {
     const { content, columnIndex, columnCount } = segment;
     const key = `${content.key}:${columnIndex}`;
     const frame = getFrame(segment, week.columnWidth, fontScale);
-    if (content.kind === 'holiday') return renderText(key, content.name, [chipStyles.holiday, frame]);
+    if (content.kind === 'holiday') {
+      // Automatic wrapping leaves the last syllable of `부처님 오신 날` alone on its line.
+      const name = segment.laneCount > 1 ? content.name.replace(' ', '\n') : content.name;
+      return renderText(key, name, [chipStyles.holiday, frame]);
+    }
 
     const text = entryText.formatChip(content, columnCount * week.columnWidth);
     if (content.kind === 'receipt' && content.amount > 0) {
