@@ -130,6 +130,16 @@ test('filters by tag', async () => {
   expect(listVisibleJobIds()).toEqual(['wedding']);
 });
 
+test('clears an earlier search when a link opens Unpaid again', async () => {
+  const { user } = await renderJobList('/jobs?filter=unpaid');
+  await user.paste(await screen.findByLabelText('Search jobs, clients and notes'), 'Jeju');
+  await user.press(screen.getByLabelText('Calendar'));
+
+  await user.press(await screen.findByRole('button', { name: /Overdue from earlier/ }));
+
+  expect(await screen.findByLabelText('Total owed, ₩2,550,500')).toBeOnTheScreen();
+});
+
 test('leads from a search with no results to all jobs', async () => {
   const { user } = await renderJobList('/jobs?filter=unpaid');
   await user.paste(await screen.findByLabelText('Search jobs, clients and notes'), '%');
@@ -151,7 +161,6 @@ test('leads from the empty state to a new job', async () => {
 
 test.each([
   [/^Menu board/, '/job/menu'],
-  ['Overdue, ₩800,000', '/jobs?filter=unpaid'],
   ['Remind: Launch reels', '/remind?paymentId=reels-payment-1'],
 ])('the button %s opens %s', async (name, expectedUrl) => {
   const { user, getUrl } = await renderJobList();
@@ -159,6 +168,14 @@ test.each([
   await user.press(await screen.findByRole('button', { name }));
 
   expect(getUrl()).toBe(expectedUrl);
+});
+
+test('selects Unpaid from the overdue notice', async () => {
+  const { user } = await renderJobList();
+
+  await user.press(await screen.findByRole('button', { name: 'Overdue, ₩800,000' }));
+
+  expect(screen.getByRole('radio', { name: 'Unpaid 4' })).toBeChecked();
 });
 
 test('marks the selected payments received together', async () => {
