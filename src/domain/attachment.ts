@@ -33,6 +33,10 @@ export function createLinkAttachment(id: string, url: string, addedAt: number): 
   return { id, kind: 'link', uri: url, fileName: null, sizeBytes: null, addedAt };
 }
 
+export function hasInvalidLink(attachments: Attachment[]): boolean {
+  return attachments.some(({ kind, uri }) => kind === 'link' && !linkUrlSchema.safeParse(uri).success);
+}
+
 /** Splits `url` for display: `https://www.example.com/a?b` gives `example.com` and `/a?b`. */
 export function splitLinkUrl(url: string): { host: string; path: string } {
   const [, host = url, path = ''] = /^https?:\/\/(?:[^/\\?#]*@)?(?:www\.)?([^/\\?#]+)(.*)$/.exec(url) ?? [];

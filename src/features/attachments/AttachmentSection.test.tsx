@@ -157,6 +157,16 @@ describe('adding', () => {
     expect(screen.getByText('Enter a full http:// or https:// address.')).toBeOnTheScreen();
   });
 
+  test('keeps the editor open with its text when Save is pressed on an invalid link', async () => {
+    const { user } = await renderEditor();
+    await pressButtons('Add link');
+    await user.paste(screen.getByLabelText('Link address'), 'drive.example.com');
+
+    await pressButtons('Save');
+
+    expect(screen.getByDisplayValue('drive.example.com')).toBeOnTheScreen();
+  });
+
   test('refuses a link that does not start with http(s)', async () => {
     const { user } = await renderEditor();
     await pressButtons('Add link');

@@ -11,11 +11,11 @@ import { FormTextField } from '../../ui/form/FormTextField';
 
 const linkFormSchema = z.object({ url: linkUrlSchema });
 
-/** Saving the job leaves out an invalid link, so its error appears after this pause in typing. */
+/** An invalid link blocks the job's save, so its error appears after this pause in typing. */
 const ERROR_DELAY_MS = 800;
 
 interface LinkFormProps {
-  /** Called on each edit, so that saving the job keeps a pasted link. `url` is `null` while the text is invalid. */
+  /** Called on each edit, so that saving the job keeps a pasted link. `url` is `null` while the text is empty. */
   onChange: (url: string | null) => void;
   onClose: () => void;
 }
@@ -33,7 +33,8 @@ export function LinkForm({ onChange, onClose }: LinkFormProps) {
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => onChange(linkUrlSchema.safeParse(values.url).data ?? null),
+        callback: ({ values }) =>
+          onChange(linkUrlSchema.safeParse(values.url).data ?? (values.url.trim() || null)),
       }),
     [subscribe, onChange],
   );

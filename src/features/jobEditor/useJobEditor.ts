@@ -8,6 +8,7 @@ import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { describeFeeError } from './fee/describeFeeError';
 import { useJobDraft } from './useJobDraft';
 import { useSaveJob } from './useSaveJob';
+import { hasInvalidLink } from '../../domain/attachment';
 import { jobTextSchema, type Job, type JobText } from '../../domain/job';
 import type { PrefillPart } from '../../domain/jobPrefill';
 import { useLocalization } from '../../i18n/useLocalization';
@@ -39,9 +40,15 @@ export function useJobEditor(sourceJob: Job, prefillParts: readonly PrefillPart[
   }
 
   async function saveValidText(text: JobText) {
-    if (feeMessage === null) return saveJob({ ...draft.job, ...text });
-    feeInputRef.current?.focus();
-    revealErrors({});
+    if (feeMessage !== null) {
+      feeInputRef.current?.focus();
+      revealErrors({});
+    } else if (hasInvalidLink(draft.job.attachments)) {
+      haptics.playError();
+      scrollViewRef.current?.scrollToEnd();
+    } else {
+      await saveJob({ ...draft.job, ...text });
+    }
   }
 
   return {
