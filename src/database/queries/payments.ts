@@ -23,11 +23,19 @@ export function listPaymentsDueInRange(database: Database, range: DateRange): Pa
 
 /** Returns the payments that have a receipt or refund dated in `range`, each with all its receipts. */
 export function listPaymentsReceivedInRange(database: Database, range: DateRange): PaymentEntry[] {
-  const paymentIds = database
-    .select({ id: receipts.paymentId })
-    .from(receipts)
-    .where(isColumnInRange(receipts.date, range));
-  return listPaymentEntries(database, inArray(payments.id, paymentIds));
+  return listPaymentEntries(database, inArray(payments.id, selectIdsReceivedInRange(database, range)));
+}
+
+export function listPaymentsDueOrReceivedInRange(database: Database, range: DateRange): PaymentEntry[] {
+  const dueIds = database
+    .select({ id: payments.id })
+    .from(payments)
+    .innerJoin(scheduleItems, eq(scheduleItems.id, payments.scheduleItemId))
+    .where(isScheduleItemInRange(range));
+  return listPaymentEntries(
+    database,
+    inArray(payments.id, dueIds.unionAll(selectIdsReceivedInRange(database, range))),
+  );
 }
 
 export function listPaymentsByIds(database: Database, paymentIds: readonly string[]): PaymentEntry[] {
@@ -47,6 +55,13 @@ export function listJobPayments(database: Database, jobId: string): Payment[] {
   return selectPayments(database, eq(payments.jobId, jobId), sql`${payments.sortOrder}`).map(
     ({ payment }) => payment,
   );
+}
+
+function selectIdsReceivedInRange(database: Database, range: DateRange) {
+  return database
+    .select({ id: receipts.paymentId })
+    .from(receipts)
+    .where(isColumnInRange(receipts.date, range));
 }
 
 function selectPayments(
