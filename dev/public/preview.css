@@ -3,6 +3,9 @@
   scrollbar-width: none;
   -webkit-tap-highlight-color: transparent;
 }
+#root {
+  overflow: clip;
+}
 input,
 textarea {
   outline: none;

@@ -23,6 +23,7 @@ const commands = Object.assign(
 const HELPER_NAMES = [
   'copyTableRows',
   'grantJellyReward',
+  'recordRoomChange',
   'renameAttachmentFile',
   'updateJob',
   'writeRowChanges',
@@ -46,6 +47,7 @@ const paymentUpdates = [
 
 /** An input for each command that changes the seeded database. `source` is a second database. */
 const createInputs = (source) => ({
+  addPropToRoom: 'desk',
   applyPaymentUpdates: paymentUpdates,
   catchGhost: 1,
   deleteJob: job.id,
@@ -53,7 +55,12 @@ const createInputs = (source) => ({
   deleteTag: { tagId: 'tag-1', replacementTagId: null },
   deleteWallpaperDrawing: 'drawing-1',
   grantDailyOpenJelly: undefined,
-  importAllRows: { source, backupCreatedAt: 1, snapshotFile: { fileName: 'undo.sqlite', sha256: '0' } },
+  importAllRows: {
+    source,
+    backupCreatedAt: 1,
+    deviceCalendarIds: [],
+    snapshotFile: { fileName: 'undo.sqlite', sha256: '0' },
+  },
   placeProp: { propId: 'plant', x: 5, y: 5, rotation: 0 },
   purchaseProp: 'lamp',
   recordBackup: 1,
