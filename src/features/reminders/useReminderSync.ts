@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import { syncReminders } from './syncReminders';
@@ -10,6 +10,8 @@ const SYNC_DELAY_MS = 300;
 
 /** Keeps the phone's notifications equal to the stored reminders, and opens the job of a tapped one. */
 export function useReminderSync(): void {
+  // The imperative `router` throws until the first render has finished, which a launch by notification precedes.
+  const router = useRouter();
   const { notifications } = useServices();
   const { t } = useLocalization();
 
@@ -18,5 +20,5 @@ export function useReminderSync(): void {
     delayMs: SYNC_DELAY_MS,
     failureMessage: t('reminders.syncFailed'),
   });
-  useEffect(() => notifications.subscribeToTaps((path) => router.navigate(path)), [notifications]);
+  useEffect(() => notifications.subscribeToTaps((path) => router.navigate(path)), [notifications, router]);
 }
