@@ -46,6 +46,7 @@ test('attachments survive an export, Clear all data, an import and a restart', a
   await page.reload();
 
   const thumbnail = page.getByRole('button', { name: 'Open Draft.png' }).locator('img');
+  await thumbnail.scrollIntoViewIfNeeded();
   await expect(thumbnail).toHaveJSProperty('naturalWidth', 900);
   expect(await downloadFile(app, `Open ${CONTRACT.name}`)).toEqual(CONTRACT);
 });
