@@ -7,9 +7,7 @@ import {
   getDayOfMonth,
   getWeekdayIndex,
   getYear,
-  getYearMonth,
   type IsoDate,
-  type YearMonth,
 } from '../../../domain/dates';
 import type { CalendarDay } from '../../../domain/monthModel';
 import { joinDetails } from '../../../i18n/joinDetails';
@@ -18,12 +16,20 @@ import type { Localization } from '../../../i18n/localization';
 /** A longer amount, such as `1234만`, fits a chip only without the won sign. */
 const MAX_SIGNED_AMOUNT_LENGTH = 4;
 
+/** Translated once per language, with the `%` fields left open: translating each day slows a month by a fifth. */
+const getDayLabels = memoize(({ t }: Localization) => {
+  const date = t('dates.longDate', { month: '%month', weekday: '%weekday', day: '%day' });
+  return { date, dateWithYear: t('dates.withYear', { date, year: '%year' }), today: t('dates.today') };
+});
+
 export type EntryText = ReturnType<typeof createEntryText>;
 
 /** Words the entries of one month. A payday is translated once, however many days and weeks it covers. */
 export function createEntryText(localization: Localization, currentDate: IsoDate) {
   const { t, language, formatAmount, formatCompactAmount, formatMonth, formatPayday, formatWeekday } =
     localization;
+  const dayLabels = getDayLabels(localization);
+  const currentYear = getYear(currentDate);
 
   const getPaydayParts = memoize(({ payday, payments, amount, state, endDate }: PaydayEntry) => ({
     period: payday.kind === 'exact' ? t(`common.money.${state}`) : formatPayday(payday, endDate),
@@ -74,20 +80,17 @@ export function createEntryText(localization: Localization, currentDate: IsoDate
     return entry.payday.kind === 'exact' ? formatChipAmount(entry.amount) : formatBanner(entry, width);
   }
 
-  /** The long date with `%weekday` and `%day` left open. Translating each day takes a fifth of a month's render. */
-  const getDateTemplate = memoize((yearMonth: YearMonth): string => {
-    const template = t('dates.longDate', { month: formatMonth(yearMonth), weekday: '%weekday', day: '%day' });
-    const year = getYear(yearMonth);
-    return year === getYear(currentDate) ? template : t('dates.withYear', { date: template, year });
-  });
-
   /** What a screen reader announces: the date and everything on it, including what "+N" hides. */
   function describeDay({ date, holidays, entries }: CalendarDay): string {
-    const dateText = getDateTemplate(getYearMonth(date))
+    const year = getYear(date);
+    const template =
+      year === currentYear ? dayLabels.date : dayLabels.dateWithYear.replace('%year', String(year));
+    const dateText = template
+      .replace('%month', formatMonth(date))
       .replace('%weekday', formatWeekday(getWeekdayIndex(date)))
       .replace('%day', String(getDayOfMonth(date)));
     const parts = [dateText];
-    if (date === currentDate) parts.push(t('dates.today'));
+    if (date === currentDate) parts.push(dayLabels.today);
     for (const holiday of holidays) parts.push(holiday.name[language]);
     for (const entry of entries) parts.push(describeEntry(entry));
     return parts.join(', ');
